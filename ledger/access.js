@@ -1,0 +1,11 @@
+// What the free tier and Pro allow.
+
+const TRUST_MS = 7 * 86_400_000;
+
+/** Whether a cached entitlement grants Pro. `expiresAt` is not read: it may have renewed since. */
+export const grantsPro = (entitlement, now) =>
+  Boolean(entitlement?.isPro) && Math.abs(now - Date.parse(entitlement.checkedAt)) <= TRUST_MS;
+
+export const canAddPerson = (book, isPro) => isPro || book.people.length === 0;
+
+export const canChangePerson = (book, isPro, personId) => isPro || book.people[0]?.id === personId;

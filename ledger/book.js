@@ -1,0 +1,104 @@
+// The book is what screens read: living records in order, with each person's totals.
+// A change makes a new book, from the old one and the records that changed.
+import { kindOf } from './records';
+import { byPerson, totalsOf } from './totals';
+
+const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+const oldestFirst = (a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
+
+export const newestFirst = (a, b) =>
+  compare(b.date, a.date) || compare(b.startTime ?? '', a.startTime ?? '') || oldestFirst(b, a);
+
+/** The first index at which `isPast` holds, in a list where it holds from there on. */
+function firstIndex(list, isPast) {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isPast(list[middle])) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+const isLive = (record, kind) => record !== undefined && !record.deleted && kindOf(record) === kind;
+
+/** Builds the book from `records`, a Map by id. */
+export function openBook(records) {
+  const people = [];
+  const logged = [];
+  records.forEach((record) => {
+    if (isLive(record, 'entry')) logged.push(record);
+    else if (isLive(record, 'person')) people.push(record);
+  });
+  people.sort(oldestFirst);
+  logged.sort(newestFirst);
+  const groups = byPerson(logged);
+  const totals = Object.fromEntries(people.map(({ id }) => [id, totalsOf(groups.get(id) ?? [])]));
+  return {
+    records,
+    people,
+    totals,
+    entries: logged.filter((entry) => entry.personId in totals),
+    // An entry whose person is not here yet is in neither list: sync may still bring them.
+    strays: [...groups].flatMap(([id, entries]) => (records.get(id)?.deleted ? entries : [])),
+    currency: records.get('currency')?.value,
+    weekStart: records.get('weekStart')?.value,
+  };
+}
+
+// Past this many changes, moving each entry into place costs more than sorting them all.
+const MOST_SINGLE_MOVES = 200;
+
+/** The book after `before[i]` became `after[i]` in `book.records`. */
+export function reviseBook(book, before, after) {
+  const [removed, added] = [before, after].map((list) =>
+    list.filter((record) => record && !record.deleted),
+  );
+  const isCounted = (record) => kindOf(record) === 'entry' && record.personId in book.totals;
+  const onlyEntries = after.every((record) => kindOf(record) === 'entry');
+  if (
+    after.length > MOST_SINGLE_MOVES ||
+    !onlyEntries ||
+    ![...removed, ...added].every(isCounted)
+  ) {
+    return openBook(book.records);
+  }
+  const entries = book.entries.slice();
+  const totals = { ...book.totals };
+  const placeOf = (entry) => firstIndex(entries, (other) => newestFirst(other, entry) >= 0);
+  for (const entry of removed) {
+    entries.splice(placeOf(entry), 1);
+    totals[entry.personId] = totalsOf([entry], totals[entry.personId], -1);
+  }
+  for (const entry of added) {
+    entries.splice(placeOf(entry), 0, entry);
+    totals[entry.personId] = totalsOf([entry], totals[entry.personId]);
+  }
+  return { ...book, entries, totals };
+}
+
+export const personIn = (book, id) => book.people.find((person) => person.id === id);
+
+export function entryIn(book, id) {
+  const record = book.records.get(id);
+  return isLive(record, 'entry') && record.personId in book.totals ? record : undefined;
+}
+
+/** Entries worked from `from` to `to` inclusive, newest first: one person's, or everyone's. */
+export function entriesBetween(book, from, to, personId) {
+  const entries = book.entries.slice(
+    firstIndex(book.entries, (entry) => entry.date <= to),
+    firstIndex(book.entries, (entry) => entry.date < from),
+  );
+  return personId ? entries.filter((entry) => entry.personId === personId) : entries;
+}
+
+/** The newest entries that pass `test`. It stops at `limit`, so a long history costs nothing. */
+export function newestEntries(book, test, limit) {
+  const found = [];
+  for (const entry of book.entries) {
+    if (test(entry) && found.push(entry) === limit) break;
+  }
+  return found;
+}
