@@ -1,5 +1,5 @@
 // What the journal adds up to, in memory.
-import { kindOf } from '@/ledger/records';
+import { isStub } from '@/ledger/purge';
 
 export const emptyContents = () => ({
   records: new Map(),
@@ -49,7 +49,7 @@ export function createBacklog() {
     countReplaced(old, record) {
       staleRecords += 1;
       // A purged record is off the device only once the keys that held it are gone.
-      holdsPurged ||= kindOf(record) === 'stub' && kindOf(old) !== 'stub';
+      holdsPurged ||= isStub(record) && !isStub(old);
     },
     needsSnapshot: ({ records }) =>
       holdsPurged ||

@@ -1,0 +1,58 @@
+// Reads records files a batch at a time, so that a call ends well inside its time-out and no slow
+// or bad file holds up the others.
+import pTimeout from 'p-timeout';
+
+import { SyncRefusal } from './failure';
+import { decodeFile, MAX_FILE_BYTES } from './fileFormat';
+
+const BATCH_MS = 5000;
+const READ_MS = 8000;
+const BATCH_RECORDS = 5000;
+
+/**
+ * Gives `readBatch(names, onFile)`, which calls `onFile(name, records)` for each file that it gets to.
+ * It resolves to `{ left, more }`: how many files are still to come, and whether calling again at
+ * once would get further. A file that cannot be used is in neither count.
+ */
+export function createBatchReader(files) {
+  // Names that gave nothing last time, least recently tried first. They go behind the others.
+  const passedOver = new Map();
+
+  async function read(name) {
+    try {
+      const reading = files.read(name, MAX_FILE_BYTES);
+      const text = await pTimeout(reading, { milliseconds: READ_MS, fallback: () => null });
+      return text === null ? { isComing: true } : { records: decodeFile(text) };
+    } catch (error) {
+      if (error instanceof SyncRefusal) throw error;
+      return { isComing: false };
+    }
+  }
+
+  return async function readBatch(names, onFile) {
+    const unread = new Set(names);
+    const untried = names.filter((name) => !passedOver.has(name));
+    const order = untried.concat([...passedOver.keys()].filter((name) => unread.has(name)));
+    const deadline = Date.now() + BATCH_MS;
+    let tried = 0;
+    let recordCount = 0;
+    while (tried < order.length && recordCount < BATCH_RECORDS && Date.now() < deadline) {
+      const name = order[tried];
+      tried += 1;
+      const { records, isComing } = await read(name);
+      passedOver.delete(name);
+      if (records) {
+        await onFile(name, records);
+        unread.delete(name);
+        recordCount += records.length;
+      } else {
+        passedOver.set(name, isComing);
+      }
+    }
+    const gotSome = unread.size < order.length;
+    return {
+      left: [...unread].filter((name) => passedOver.get(name) ?? true).length,
+      more: tried < untried.length || (gotSome && tried < order.length),
+    };
+  };
+}

@@ -1,0 +1,42 @@
+// The app's hidden folder in iCloud, as four calls. Only iOS may import this library: elsewhere it
+// talks to Google Drive.
+import { CloudStorage, CloudStorageErrorCode, CloudStorageScope } from 'react-native-cloud-storage';
+
+import { SyncRefusal } from './failure';
+
+const SCOPE = CloudStorageScope.AppData;
+const PLACEHOLDER = /^\.(.+)\.icloud$/;
+
+function rethrow(error) {
+  const isSignedOut = error.code === CloudStorageErrorCode.DIRECTORY_NOT_FOUND;
+  throw isSignedOut ? new SyncRefusal('unavailable', error) : error;
+}
+
+export function createICloudFiles(cloud = CloudStorage) {
+  // This only starts the download, and may fail the first time. A later pass asks again.
+  const startDownload = (name) => cloud.triggerSync(name, SCOPE).catch(() => {});
+
+  async function read(name, maxBytes) {
+    try {
+      const { size } = await cloud.stat(name, SCOPE);
+      if (size > maxBytes) throw new Error('The file is too large');
+      return await cloud.readFile(name, SCOPE);
+    } catch (error) {
+      if (error.code !== CloudStorageErrorCode.FILE_NOT_FOUND) rethrow(error);
+      await startDownload(name);
+      return null;
+    }
+  }
+
+  async function list() {
+    const names = await cloud.readdir('/', SCOPE).catch(rethrow);
+    return [...new Set(names.map((name) => PLACEHOLDER.exec(name)?.[1] ?? name))];
+  }
+
+  return {
+    available: () => cloud.isCloudAvailable(),
+    list,
+    read,
+    write: (name, text) => cloud.writeFile(name, text, SCOPE),
+  };
+}

@@ -1,0 +1,108 @@
+// Seeded randomness, records and a launched ledger, for the storage and sync tests and the sync bench.
+import { amountFor } from '@/ledger/money';
+import { createJournal } from '@/services/storage/journal';
+import { createLedgerStore } from '@/store/ledgerStore';
+
+import { launchStorage } from '../support/fakeAsyncStorage';
+
+export const NOW = Date.parse('2026-06-15T12:00:00.000Z');
+export const DAY_MS = 86_400_000;
+export const stampAt = (moment) => new Date(moment).toISOString();
+
+export const PRO = { isPro: true, productType: 'lifetime', checkedAt: stampAt(NOW) };
+
+/** A repeatable source of chance (the Park-Miller generator). */
+export function createRandom(seed) {
+  const MODULUS = 2 ** 31 - 1;
+  let state = ((seed * 1_000_003) % (MODULUS - 1)) + 1;
+  const next = () => (state = (state * 48_271) % MODULUS) / MODULUS;
+  const below = (limit) => Math.floor(next() * limit);
+  return {
+    below,
+    chance: (odds) => next() < odds,
+    pick: (list) => list[below(list.length)],
+    id: () => idOf(below(2 ** 24) * 2 ** 24 + below(2 ** 24)),
+  };
+}
+
+export const idOf = (number) => `00000000-0000-4000-8000-${number.toString(16).padStart(12, '0')}`;
+
+const common = { note: '', createdAt: stampAt(NOW), updatedAt: stampAt(NOW), deleted: false };
+
+export const ANA = {
+  id: idOf(0),
+  name: 'Ana',
+  role: 'nanny',
+  rateCents: 2500,
+  archived: false,
+  ...common,
+};
+
+export const entryOf = (number, fields) => ({
+  id: idOf(number),
+  personId: ANA.id,
+  date: stampAt(NOW - (number % 3650) * DAY_MS).slice(0, 10),
+  startTime: '13:00',
+  endTime: '16:00',
+  minutes: 180,
+  rateCentsSnapshot: 2500,
+  amountCents: amountFor(180, 2500),
+  status: 'unpaid',
+  paidMarkedAt: null,
+  ...common,
+  ...fields,
+});
+
+export const historyOf = (count, fields) => [
+  ANA,
+  ...Array.from({ length: count }, (_, index) => entryOf(index + 1, fields)),
+];
+
+export const stubOf = ({ id, updatedAt }) => ({ id, updatedAt, deleted: true });
+
+/** The fields of a one-hour shift, for `logShifts` and `editEntry`. */
+export const shiftFor = (personId, note = '') => ({
+  personId,
+  date: '2026-06-01',
+  dates: ['2026-06-01'],
+  shift: { startTime: null, endTime: null, minutes: 60 },
+  rateCents: 2500,
+  note,
+});
+
+/**
+ * Starts the real ledger store and journal on `disk`; `ledger.open()` is left to the caller.
+ * Snapshots wait for `idle()`. The other options are `launchStorage`'s.
+ */
+export function launchLedger(disk, { clock = () => NOW, newId, deviceCurrency, ...options } = {}) {
+  const storage = launchStorage(disk, options);
+  const deferred = [];
+  const journal = createJournal({ ...storage, defer: (task) => deferred.push(task) });
+  const ledger = createLedgerStore({
+    journal,
+    clock,
+    newId: newId ?? createRandom(1).id,
+    deviceCurrency: deviceCurrency ?? 'USD',
+  });
+  return {
+    ...storage,
+    journal,
+    ledger,
+    book: () => ledger.state.getState().book,
+    async idle() {
+      while (deferred.length > 0) await deferred.shift()();
+    },
+  };
+}
+
+const byId = (a, b) => (a.id < b.id ? -1 : 1);
+
+export const sortedRecords = (records) => [...records].sort(byId);
+
+/** A copy of what a journal holds, which compares equal whatever order it was built in. */
+export const plainContents = ({ records, unsent, token, local }) => ({
+  records: sortedRecords(records.values()),
+  unsent: [...unsent].sort(),
+  token: [...token].sort(),
+  local,
+});
