@@ -52,7 +52,7 @@ export function createSyncSteps({ ledger, syncStore }) {
    */
   async function pullBatch({ anew = false } = {}) {
     const since = anew ? new Set() : await currentToken();
-    const { records, token, resend, left, more } = await timed(syncStore.pull(since));
+    const { records, token, resend, ...batch } = await timed(syncStore.pull(since));
     await save((stored) => {
       const commit = mergePulled(stored, records, (version) => sentPaid.has(versionKey(version)));
       return {
@@ -62,7 +62,7 @@ export function createSyncSteps({ ledger, syncStore }) {
         tokenRemove: missingFrom(token, stored.token),
       };
     });
-    return { read: missingFrom(since, token).length, left, more };
+    return batch;
   }
 
   /** Resolves to whether there was anything to send. Records stay queued until a pull shows them. */

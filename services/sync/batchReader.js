@@ -11,14 +11,14 @@ const BATCH_RECORDS = 5000;
 
 /**
  * Gives `readBatch(names, onFile)`, which calls `onFile(name, records)` for each file that it gets to.
- * It resolves to `{ left, more }`: how many files are still to come, and whether calling again at
- * once would get further. A file that cannot be used is in neither count.
+ * It resolves to `{ read, left, more }`: how many files it read, how many are still to come, and
+ * whether calling again at once would get further. A file that cannot be used is in neither count.
  */
 export function createBatchReader(files) {
   // Names that gave nothing last time, least recently tried first. They go behind the others.
   const passedOver = new Map();
 
-  async function read(name) {
+  async function tryFile(name) {
     try {
       const reading = files.read(name, MAX_FILE_BYTES);
       const text = await pTimeout(reading, { milliseconds: READ_MS, fallback: () => null });
@@ -39,7 +39,7 @@ export function createBatchReader(files) {
     while (tried < order.length && recordCount < BATCH_RECORDS && Date.now() < deadline) {
       const name = order[tried];
       tried += 1;
-      const { records, isComing } = await read(name);
+      const { records, isComing } = await tryFile(name);
       passedOver.delete(name);
       if (records) {
         await onFile(name, records);
@@ -49,10 +49,11 @@ export function createBatchReader(files) {
         passedOver.set(name, isComing);
       }
     }
-    const gotSome = unread.size < order.length;
+    const read = order.length - unread.size;
     return {
+      read,
       left: [...unread].filter((name) => passedOver.get(name) ?? true).length,
-      more: tried < untried.length || (gotSome && tried < order.length),
+      more: tried < untried.length || (read > 0 && tried < order.length),
     };
   };
 }

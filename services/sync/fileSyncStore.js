@@ -39,8 +39,8 @@ export function createFileSyncStore({ files, newId }) {
   }
 
   /**
-   * Resolves to `{ records, token, resend, left, more }`. `resend` says that a file once read has
-   * vanished, `left` counts the files still to come, and `more` says to pull again at once.
+   * Resolves to `{ records, token, resend, read, left, more }`. `resend` says that a file once read
+   * has vanished, `read` and `left` count files, and `more` says to pull again at once.
    */
   async function pull(sinceToken) {
     const names = await listOwn(sinceToken);

@@ -14,17 +14,21 @@ import { createICloudFiles } from '@/services/sync/iCloudFiles.ios';
 import { nativeModuleFor } from './fakeCloudNative';
 
 // The library holds one native module, so each call is routed to the phone that is making it.
-let mockCaller;
-jest.mock('react-native-cloud-storage/dist/commonjs/specs/NativeCloudStorageCloudKitIOS', () => ({
-  __esModule: true,
-  default: new Proxy({}, { get: (_, method) => mockCaller?.[method] }),
-}));
+// It is put in place of the module after loading, so the order of a test's imports does not matter.
+let caller = nativeModuleFor({});
+const LIBRARY = 'react-native-cloud-storage/dist/commonjs';
+const { createProxiedNativeModule } = require(`${LIBRARY}/utils/native`);
+require(`${LIBRARY}/storages/cloudkit`).NativeCloudKit = createProxiedNativeModule(
+  new Proxy({}, { get: (_, method) => caller[method] }),
+);
+// The library's first use makes a native call of its own, which no phone should see.
+CloudStorage.getProvider();
 
 function libraryOn(native) {
   const get =
     (_, method) =>
     (...args) => {
-      mockCaller = native;
+      caller = native;
       return CloudStorage[method](...args);
     };
   return new Proxy({}, { get });
@@ -70,7 +74,7 @@ export function createFakeCloud({ newId = () => (lastFileId += 1) } = {}) {
       /** The store of a new launch. */
       newSyncStore,
       /** Makes this the phone that `createDeviceSyncStore()` talks to. */
-      becomeThisPhone: () => void (mockCaller = native),
+      becomeThisPhone: () => void (caller = native),
       /** Null signs out. The container is emptied, with whatever had not been uploaded. */
       signIn: (next) => Object.assign(device, { account: next, container: new Map() }),
       /** Frees space as iOS does, turning uploaded files back into placeholders. */

@@ -1,0 +1,32 @@
+// A random thing that a user could do with the book in front of them.
+import * as changes from '@/ledger/changes';
+import { kindOf } from '@/ledger/records';
+
+import { shiftFor } from '../../storage/fixtures';
+
+/** A plan for `ledger.change`. The ledger may still refuse it. */
+export function randomPlan(random, book, lastChange) {
+  const person = random.pick(book.people);
+  const entry = random.pick(book.entries);
+  const stray = random.pick(book.strays);
+  const buried = random.pick([...book.records.values()].filter((one) => one.deleted && one.name));
+  const note = `note ${random.below(1e6)}`;
+  const fields = { name: 'Ana', role: 'nanny', rateCents: 100 + random.below(5000), note };
+  const status = entry?.status === 'paid' ? 'unpaid' : 'paid';
+  const canUndo = lastChange?.after.every((record) => kindOf(record) !== 'setting');
+  const weighted = [
+    [book.people.length < 3 && 1, () => changes.addPerson(fields)],
+    [person && 1, () => changes.editPerson(person.id, fields)],
+    [person && 1, () => changes.deletePerson(person.id)],
+    [person && 4, () => changes.logShifts(shiftFor(person.id, note))],
+    [entry && 3, () => changes.editEntry(entry.id, shiftFor(entry.personId, note))],
+    [entry && 3, () => changes.markEntries([entry], status)],
+    [entry && 3, () => changes.deleteEntry(entry.id)],
+    [buried && 1, () => changes.restorePerson(buried.id)],
+    [stray && 1, () => changes.discardStrays(stray.personId)],
+    [stray && person && 1, () => changes.moveStrays(stray.personId, person.id)],
+    [canUndo && 1, () => changes.undoChange(lastChange)],
+    [1, () => changes.chooseSetting('currency', random.pick(['EUR', 'GBP', 'CHF']))],
+  ];
+  return random.pick(weighted.flatMap(([weight, plan]) => Array(weight || 0).fill(plan)))();
+}
