@@ -1,0 +1,55 @@
+// The root: waits for the records and the fonts, then shows the app.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useBackgroundWork } from '@/hooks/useBackgroundWork';
+import { StoresContext, useLedger } from '@/hooks/useStores';
+import { useWordsValue, WordsContext } from '@/hooks/useWords';
+import { i18n } from '@/locales/i18n';
+
+import { Navigation } from './navigation/Navigation';
+import { CrashBoundary } from './root/CrashBoundary';
+import { StorageTrouble } from './root/StorageTrouble';
+
+const FONTS = { Inter_400Regular, Inter_600SemiBold, Poppins_700Bold, ...Ionicons.font };
+
+function OpenApp() {
+  useBackgroundWork();
+  return (
+    <WordsContext value={useWordsValue()}>
+      <Navigation />
+    </WordsContext>
+  );
+}
+
+function Launch() {
+  const status = useLedger((state) => state.status);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const canShow = status !== 'opening' && (areFontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (canShow) hideSplash();
+  }, [canShow]);
+  if (!canShow) return null;
+  return status === 'ready' ? <OpenApp /> : <StorageTrouble />;
+}
+
+export const App = ({ stores }) => (
+  <StoresContext value={stores}>
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        <CrashBoundary>
+          <Launch />
+        </CrashBoundary>
+      </SafeAreaProvider>
+    </I18nextProvider>
+  </StoresContext>
+);

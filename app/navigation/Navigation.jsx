@@ -1,0 +1,77 @@
+// The screen map: four tabs, a stack under People, and sheets over all of them.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+
+import { DialogHost } from '@/components/overlay/DialogHost';
+import { palette } from '@/constants/palette';
+
+import { PeopleScreen } from '../people/PeopleScreen';
+import { Scene } from './Scene';
+import {
+  Entries,
+  PersonDetail,
+  prefetchEverydayScreens,
+  Settings,
+  SHEETS,
+  Summaries,
+  Timeline,
+} from './screens';
+import { TabBar } from './TabBar';
+
+const Root = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+const NO_HEADER = { headerShown: false };
+const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 150,
+};
+const APP_TITLE = { enabled: false };
+const PREFETCH_DELAY_MS = 100;
+
+const asScene = ({ route, children }) => <Scene route={route}>{children}</Scene>;
+const withDialogs = ({ children }) => <DialogHost>{children}</DialogHost>;
+const tabBar = (props) => <TabBar {...props} />;
+
+const PeopleStack = () => (
+  <Stack.Navigator screenOptions={NO_HEADER} screenLayout={asScene}>
+    <Stack.Screen name="People" component={PeopleScreen} />
+    <Stack.Screen name="PersonDetail" component={PersonDetail} />
+    <Stack.Screen name="Timeline" component={Timeline} />
+  </Stack.Navigator>
+);
+
+const Tabs = () => (
+  <Tab.Navigator screenOptions={TAB_OPTIONS} screenLayout={asScene} tabBar={tabBar}>
+    <Tab.Screen name="PeopleTab" component={PeopleStack} />
+    <Tab.Screen name="Entries" component={Entries} />
+    <Tab.Screen name="Summaries" component={Summaries} />
+    <Tab.Screen name="Settings" component={Settings} />
+  </Tab.Navigator>
+);
+
+export function Navigation() {
+  useEffect(() => {
+    const timer = setTimeout(prefetchEverydayScreens, PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer theme={THEME} documentTitle={APP_TITLE}>
+      <Root.Navigator screenOptions={NO_HEADER} screenLayout={withDialogs}>
+        <Root.Screen name="Tabs" component={Tabs} />
+        <Root.Group screenOptions={SHEET_OPTIONS}>
+          {Object.entries(SHEETS).map(([name, component]) => (
+            <Root.Screen key={name} name={name} component={component} />
+          ))}
+        </Root.Group>
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,81 @@
+// The foot of the app: the latest notice, and the four tabs.
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/Icon';
+import { TapShield } from '@/components/overlay/TapShield';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { palette } from '@/constants/palette';
+import { useStores } from '@/hooks/useStores';
+import { useWords } from '@/hooks/useWords';
+
+import { NoticeBar } from './NoticeBar';
+
+const TABS = {
+  PeopleTab: { id: 'people', icon: 'people' },
+  Entries: { id: 'entries', icon: 'list' },
+  Summaries: { id: 'summaries', icon: 'bar-chart' },
+  Settings: { id: 'settings', icon: 'settings' },
+};
+
+function Tab({ route, isCurrent, navigation }) {
+  const { t } = useWords();
+  const { id, icon } = TABS[route.name];
+  const color = isCurrent ? palette.pay : palette.faint;
+  function press() {
+    // A stack listens for this, and returns to its top when its tab is pressed again.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isCurrent) navigation.navigate(route.name);
+  }
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isCurrent}
+      testID={`tab-${id}`}
+      style={styles.tab}
+      onPress={press}
+    >
+      <Icon name={isCurrent ? icon : `${icon}-outline`} size={24} color={color} />
+      <Text kind="caption" color={color} maxFontSizeMultiplier={1}>
+        {t(`${id}.title`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const stores = useStores();
+  const notice = useStore(stores.notice);
+  const dismiss = useCallback(() => stores.notice.setState(null, true), [stores]);
+  return (
+    <View>
+      {notice && <NoticeBar key={notice.key} notice={notice} onDismiss={dismiss} />}
+      <View role="navigation">
+        <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
+          {state.routes.map((route, index) => (
+            <Tab
+              key={route.key}
+              route={route}
+              isCurrent={index === state.index}
+              navigation={navigation}
+            />
+          ))}
+        </View>
+      </View>
+      {/* Save and Confirm lie over this spot until the moment that a notice appears. */}
+      {notice && <TapShield key={`shield ${notice.key}`} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: palette.rule,
+    backgroundColor: palette.page,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 56 },
+});

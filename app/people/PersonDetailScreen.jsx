@@ -1,0 +1,129 @@
+// One person: what is owed and the hours behind it, then their entries.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ActionBar, Page } from '@/components/page/Page';
+import { ReadOnlyBanner } from '@/components/ReadOnlyBanner';
+import { ReviewList } from '@/components/review/ReviewList';
+import { StatusFilter } from '@/components/review/StatusFilter';
+import { Hint, Text } from '@/components/Text';
+import { TotalCard } from '@/components/TotalCard';
+import { colorOfPerson, palette } from '@/constants/palette';
+import { shared } from '@/constants/styles';
+import { useReview } from '@/hooks/useReview';
+import { useBook, useCanChange, usePerson } from '@/hooks/useStores';
+import { useWords } from '@/hooks/useWords';
+
+import { PersonGone } from './PersonGone';
+
+const Stat = ({ label, value, testID }) => (
+  <View accessible style={styles.stat}>
+    <Text kind="caption" color={palette.secondary}>
+      {label}
+    </Text>
+    <Text kind="amount" testID={testID} style={shared.centred}>
+      {value}
+    </Text>
+  </View>
+);
+
+function Balance({ person, totals: { unpaid, paid, all } }) {
+  const { t, format } = useWords();
+  return (
+    <>
+      <TotalCard
+        label={t('person.owed')}
+        amount={format.money(unpaid.cents)}
+        detail={t('people.unpaidHours', { length: format.length(unpaid.minutes) })}
+        testID="unpaid-amount"
+      />
+      <View style={[styles.stats, { backgroundColor: colorOfPerson(person) }]}>
+        <Stat label={t('status.paid')} value={format.money(paid.cents)} testID="paid-amount" />
+        <Stat
+          label={t('person.totalHours')}
+          value={format.length(all.minutes)}
+          testID="total-hours"
+        />
+        <Stat label={t('person.rate')} value={format.rate(person.rateCents)} />
+      </View>
+    </>
+  );
+}
+
+export default function PersonDetailScreen({ navigation, route }) {
+  const { personId, isPayday } = route.params;
+  const { t } = useWords();
+  const person = usePerson(personId);
+  const totals = useBook().totals[personId];
+  const canChange = useCanChange(personId);
+  const [status, setStatus] = useState(isPayday ? 'unpaid' : 'all');
+  const review = useReview({ personId, status, ticksDue: isPayday });
+  if (!person) return <PersonGone />;
+
+  const open = (screen) => () => navigation.navigate(screen, { personId });
+  const canSelect = canChange && !review.ticks && review.rows.length > 0;
+
+  return (
+    <Page
+      hasBack
+      title={person.name}
+      action={
+        canChange && (
+          <Button
+            pill
+            kind="link"
+            label={t('common.edit')}
+            testID="edit-person"
+            onPress={open('PersonForm')}
+          />
+        )
+      }
+    >
+      <ReviewList
+        review={review}
+        emptyText={t(`review.empty.${totals.all.count === 0 ? 'person' : status}`)}
+        header={
+          <>
+            <Balance person={person} totals={totals} />
+            {!canChange && <ReadOnlyBanner />}
+            {person.archived && <Hint>{t('refusal.archived')}</Hint>}
+            {person.note !== '' && <Hint>{person.note}</Hint>}
+            <StatusFilter
+              value={status}
+              onChange={setStatus}
+              onSelect={canSelect && review.clear}
+            />
+          </>
+        }
+        bar={
+          <ActionBar>
+            <View style={shared.wrap}>
+              <Button
+                kind="plain"
+                label={t('timeline.title')}
+                testID="open-timeline"
+                style={shared.grow}
+                onPress={open('Timeline')}
+              />
+              {canChange && !person.archived && (
+                <Button
+                  icon="add"
+                  label={t('entry.logTime')}
+                  testID="log-time"
+                  style={shared.grow}
+                  onPress={open('Entry')}
+                />
+              )}
+            </View>
+          </ActionBar>
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  stats: { ...shared.wrap, padding: 10, borderRadius: 16 },
+  stat: { flexGrow: 1, maxWidth: '100%', alignItems: 'center' },
+});

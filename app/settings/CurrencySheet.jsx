@@ -1,0 +1,68 @@
+// Picks the currency from a search box over a list.
+import { data as ISO_CURRENCIES } from 'currency-codes';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { SearchBox } from '@/components/fields/TextField';
+import { Message } from '@/components/Message';
+import { Sheet } from '@/components/overlay/Sheet';
+import { Hint } from '@/components/Text';
+import { shared } from '@/constants/styles';
+import { useClosingChange } from '@/hooks/useChange';
+import { useCurrency } from '@/hooks/useStores';
+import { useWords } from '@/hooks/useWords';
+import { chooseSetting } from '@/ledger/changes';
+import { fold } from '@/ledger/text';
+
+// ISO 4217 also lists metals, funds and test codes, which belong to no country. XCG is newer than
+// the package's copy of it.
+const CURRENCIES = [
+  ...ISO_CURRENCIES.filter(({ countries }) => !/^Zz\d/i.test(countries[0])),
+  { code: 'XCG', currency: 'Caribbean Guilder', countries: ['Curaçao', 'Sint Maarten'] },
+].map(({ code, currency, countries }) => ({
+  code,
+  label: `${code} · ${currency}`,
+  words: fold([code, currency, ...countries].join(' ')),
+}));
+
+export default function CurrencySheet({ navigation }) {
+  const { t } = useWords();
+  const current = useCurrency();
+  const [query, setQuery] = useState('');
+  const { save, failure } = useClosingChange();
+  const sought = fold(query.trim());
+  const rank = ({ code }) => (fold(code) === sought ? 0 : code === current ? 1 : 2);
+  const found = CURRENCIES.filter(({ words }) => words.includes(sought)).sort(
+    (a, b) => rank(a) - rank(b) || (a.code < b.code ? -1 : 1),
+  );
+
+  return (
+    <Sheet tall title={t('settings.currency')} onClose={() => navigation.goBack()}>
+      <Hint>{t('settings.notConverted')}</Hint>
+      <SearchBox
+        label={t('settings.searchCurrency')}
+        testID="currency-search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <Message testID="save-error" text={failure} />
+      {found.length === 0 && <Hint>{t('settings.noCurrency')}</Hint>}
+      <View role="radiogroup" aria-label={t('settings.currency')} style={shared.lines}>
+        {found.map(({ code, label }) => (
+          <Chip
+            key={code}
+            label={label}
+            testID={`currency-${code}`}
+            chosen={code === current}
+            onPress={() =>
+              save(chooseSetting('currency', code), t('notice.currency', { code }), {
+                canUndo: false,
+              })
+            }
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

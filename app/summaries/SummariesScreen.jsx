@@ -1,0 +1,104 @@
+// The Summaries tab: a week, month or year of hours and pay.
+import { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ChipGroup } from '@/components/Chip';
+import { Page } from '@/components/page/Page';
+import { Stepper } from '@/components/Stepper';
+import { Text } from '@/components/Text';
+import { colorOfPerson, palette } from '@/constants/palette';
+import { shared } from '@/constants/styles';
+import { useBook, useIsPro, useToday, useWeekStart } from '@/hooks/useStores';
+import { useWords } from '@/hooks/useWords';
+import { addDays, periodAround } from '@/ledger/days';
+import { summarise } from '@/ledger/summary';
+
+import { HoursChart } from './HoursChart';
+import { LockedSummaries } from './LockedSummaries';
+import { SummaryCard } from './SummaryCard';
+
+const UNITS = ['week', 'month', 'year'];
+
+function Summary({ unit, from, to, onUnit, onDay }) {
+  const { t, format } = useWords();
+  const book = useBook();
+  const { totals, people, bars } = useMemo(
+    () => summarise(book, unit, { from, to }),
+    [book, unit, from, to],
+  );
+  const title =
+    unit === 'week'
+      ? format.dayRange(from, to)
+      : format.dayAs(unit === 'month' ? 'monthWithYear' : 'year', from);
+  return (
+    <>
+      <ChipGroup
+        label={t('summaries.period')}
+        options={UNITS.map((value) => ({
+          value,
+          label: t(`summaries.unit.${value}`),
+          testID: `period-${value}`,
+        }))}
+        value={unit}
+        onChange={onUnit}
+      />
+      <Stepper unit={unit} onStep={(step) => onDay(addDays(step < 0 ? from : to, step))}>
+        <Text kind="strong" role="status" testID="period-title" style={shared.centred}>
+          {title}
+        </Text>
+      </Stepper>
+      <SummaryCard
+        title={t('summaries.total')}
+        totals={totals}
+        color={palette.total}
+        testID="summary"
+      />
+      <HoursChart unit={unit} bars={bars} />
+      {people.map(({ person, totals }) => (
+        <SummaryCard
+          key={person.id}
+          title={person.name}
+          totals={totals}
+          color={colorOfPerson(person)}
+          testID="summary-person"
+        />
+      ))}
+    </>
+  );
+}
+
+export default function SummariesScreen({ navigation }) {
+  const { t } = useWords();
+  const isPro = useIsPro();
+  const today = useToday();
+  const [unit, setUnit] = useState('month');
+  const [day, setDay] = useState(null);
+  const period = periodAround(day ?? today, unit, useWeekStart());
+
+  return (
+    <Page
+      title={t('summaries.title')}
+      action={
+        isPro && (
+          <Button
+            pill
+            kind="link"
+            icon="share-outline"
+            label={t('export.open')}
+            testID="open-export"
+            onPress={() => navigation.navigate('Export', period)}
+          />
+        )
+      }
+    >
+      <ScrollView contentContainerStyle={shared.content}>
+        {isPro ? (
+          <Summary unit={unit} {...period} onUnit={setUnit} onDay={setDay} />
+        ) : (
+          <LockedSummaries />
+        )}
+      </ScrollView>
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+// Chips. A chosen one is filled and ticked.
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { palette } from '@/constants/palette';
+import { shared, TARGET_SIZE } from '@/constants/styles';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Without `chosen` it is a plain button in a chip's shape. */
+export function Chip({ label, chosen, style, ...props }) {
+  return (
+    <Touchable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      style={[styles.chip, chosen && styles.chosen, props.disabled && shared.pressed, style]}
+      {...props}
+    >
+      {chosen && <Icon name="checkmark" size={16} />}
+      <Text kind="small">{label}</Text>
+    </Touchable>
+  );
+}
+
+/** One choice among `options`, each `{ value, label, testID }`. With `scrolls` they keep to a line. */
+export function ChipGroup({ label, options, value, onChange, scrolls }) {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={scrolls ? shared.row : [shared.wrap, shared.shrink]}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          testID={option.testID}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scrolls) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+export const personOptions = (people) => people.map(({ id, name }) => ({ value: id, label: name }));
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: TARGET_SIZE,
+    minHeight: TARGET_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: 20,
+    borderColor: palette.border,
+    backgroundColor: palette.field,
+  },
+  chosen: { ...shared.chosen, paddingLeft: 8 },
+  line: { flexGrow: 0 },
+});

@@ -1,0 +1,36 @@
+// Anything that can be tapped. It shows the press, and ignores taps while its action is running.
+import { useEffect, useRef, useState } from 'react';
+
+import { shared } from '@/constants/styles';
+
+import { Pressable } from './Pressable';
+
+export function Touchable({ onPress, role = 'button', style, ...props }) {
+  const isLocked = useRef(false);
+  const [running, setRunning] = useState(null);
+
+  // Unlocked only once the action's result is on screen, by when a closing sheet has gone.
+  useEffect(() => {
+    if (running === null) isLocked.current = false;
+  }, [running]);
+  useEffect(() => {
+    running?.finally(() => setRunning(null));
+  }, [running]);
+
+  function press() {
+    if (isLocked.current) return;
+    const result = onPress();
+    if (typeof result?.then !== 'function') return;
+    isLocked.current = true;
+    setRunning(result);
+  }
+
+  return (
+    <Pressable
+      role={role}
+      onPress={press}
+      style={({ pressed }) => [style, (pressed || running) && shared.pressed]}
+      {...props}
+    />
+  );
+}

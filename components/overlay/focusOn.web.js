@@ -1,0 +1,2 @@
+// The browser's Layer moves the focus itself.
+export const focusOn = () => {};

@@ -1,0 +1,2 @@
+// A browser has no Back button of Android's kind.
+export const useBackButton = () => {};

@@ -1,0 +1,30 @@
+// The Export form: a range of days and a person, handed over as a CSV file.
+import { entriesToExport, toCsv } from '@/ledger/csv';
+import { checkDay } from '@/ledger/days';
+import { attempt, Refusal } from '@/ledger/refusal';
+import { shareCsv } from '@/services/sharing';
+
+import { useSheetForm } from './useSheetForm';
+import { useBook, useIsPro } from './useStores';
+
+export function useExportForm({ from, to }) {
+  const book = useBook();
+  const isPro = useIsPro();
+  const form = useSheetForm({
+    defaultValues: { from, to, personId: '' },
+    refusalsOf(values) {
+      const from = attempt(() => checkDay(values.from)).refusal;
+      return from ? { from } : { to: attempt(() => entriesToExport(book, values)).refusal };
+    },
+  });
+
+  const share = form.submit(async (values) => {
+    if (!isPro) throw new Refusal('needsPro');
+    const csv = toCsv(book.people, entriesToExport(book, values));
+    await shareCsv(`hours-${values.from}-to-${values.to}.csv`, csv).catch(() => {
+      throw new Refusal('notShared');
+    });
+  });
+
+  return { ...form, share, count: attempt(() => entriesToExport(book, form.values)).value?.length };
+}

@@ -1,0 +1,103 @@
+// Amounts, lengths, days and times as the user's region writes them.
+import { plainDecimal } from '@/ledger/money';
+import { endsNextDay } from '@/ledger/shifts';
+
+const TWO_DECIMALS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+const DAY_STYLES = {
+  day: { weekday: 'short', month: 'short', day: 'numeric' },
+  dayWithYear: { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' },
+  date: { month: 'short', day: 'numeric' },
+  dateWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
+  month: { month: 'short' },
+  monthInitial: { month: 'narrow' },
+  monthWithYear: { month: 'long', year: 'numeric' },
+  year: { year: 'numeric' },
+};
+
+// Building an Intl formatter is slow, so each is built once and only when first needed.
+function cached(make) {
+  const made = new Map();
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key);
+  };
+}
+
+export function createFormats({ region, currency, thisYear, t }) {
+  const numberStyles = {
+    money: { style: 'currency', currency, ...TWO_DECIMALS },
+    figure: TWO_DECIMALS,
+    count: {},
+  };
+  const numbers = cached(
+    (style) => new Intl.NumberFormat(region.numberLocale, numberStyles[style]),
+  );
+  // A day parses as midnight UTC, so it is shown in UTC and cannot slip with the device's zone.
+  const days = cached(
+    (style) =>
+      new Intl.DateTimeFormat(region.dateLocale, { ...DAY_STYLES[style], timeZone: 'UTC' }),
+  );
+  const dayAs = (style, day) => days(style).format(new Date(day));
+  const inThisYear = (day) => day.startsWith(thisYear);
+
+  const money = (cents) => numbers('money').format(cents / 100);
+  const figure = (cents) => numbers('figure').format(cents / 100);
+  const day = (value) => dayAs(inThisYear(value) ? 'day' : 'dayWithYear', value);
+
+  function length(total) {
+    const [hours, minutes] = [Math.floor(total / 60), total % 60];
+    const key = minutes === 0 ? 'hours' : hours === 0 ? 'minutes' : 'both';
+    return t(`length.${key}`, { hours: numbers('count').format(hours), minutes });
+  }
+
+  function time(value, { short } = {}) {
+    if (region.uses24hourClock) return value;
+    const hour = Number(value.slice(0, 2));
+    const clock = `${hour % 12 || 12}${short ? '' : value.slice(2)}`;
+    return t(hour < 12 ? 'time.am' : 'time.pm', { clock });
+  }
+
+  function times(shift) {
+    const start = time(shift.startTime);
+    if (shift.endTime === '00:00') return t('time.toMidnight', { start });
+    return t(endsNextDay(shift) ? 'time.overnight' : 'time.span', {
+      start,
+      end: time(shift.endTime),
+    });
+  }
+
+  function dayRange(from, to) {
+    if (from === to) return day(from);
+    const style = inThisYear(from) && inThisYear(to) ? 'date' : 'dateWithYear';
+    const sameYear = from.slice(0, 4) === to.slice(0, 4);
+    return t('time.days', { from: dayAs(sameYear ? 'date' : style, from), to: dayAs(style, to) });
+  }
+
+  return {
+    money,
+    length,
+    time,
+    times,
+    day,
+    dayAs,
+    dayRange,
+    figure,
+    signedMoney: (cents) => (cents > 0 ? `+${money(cents)}` : money(cents)),
+    rate: (cents) => t('money.perHour', { rate: money(cents) }),
+    /** Cents as they would be typed into a field. */
+    typed: (cents) => plainDecimal(cents).replace('.', region.decimalSeparator),
+    /** An entry's times, if it has them, and its length. */
+    shift: (entry) =>
+      [entry.startTime && times(entry), length(entry.minutes)].filter(Boolean).join(' · '),
+    working: (minutes, rateCents, cents) =>
+      t('money.working', {
+        length: length(minutes),
+        rate: figure(rateCents),
+        amount: figure(cents),
+      }),
+    /** A tally from `ledger/totals`, without its money. */
+    tally: ({ count, minutes }) => t('review.tally', { count, length: length(minutes) }),
+  };
+}

@@ -1,0 +1,3 @@
+// The browser preview sends no crash reports.
+export const startCrashReports = () => {};
+export const reportCrash = () => {};

@@ -1,0 +1,7 @@
+// Small taps under the finger. A phone that cannot give one is no reason to fail.
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+
+const ignore = () => {};
+
+export const feelSaved = () => impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
+export const feelTick = () => selectionAsync().catch(ignore);
