@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { compareVersions, mergePulled } from '@/ledger/merge';
 import { stubsDue } from '@/ledger/purge';

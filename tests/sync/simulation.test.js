@@ -1,7 +1,7 @@
 // SYNC_SEEDS sets how many histories run, and SYNC_FIRST_SEED where they start.
 import { simulate } from './simulation/world';
 
-const SEEDS = Number(process.env.SYNC_SEEDS ?? 40);
+const SEEDS = Number(process.env.SYNC_SEEDS ?? 50);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });

@@ -14,7 +14,7 @@ const untilQuiet = () => new Promise(setImmediate);
 
 export async function createPhone(world) {
   const { random, witness, cloud, count } = world;
-  const skew = (random.below(7) - 3) * DAY_MS;
+  const skew = random.pick([-3, 0, 0, 2]) * DAY_MS;
   const clock = () => world.now + skew;
   const deviceCurrency = random.pick(['USD', 'CAD', 'AUD']);
   const device = cloud.addDevice({
@@ -47,7 +47,7 @@ export async function createPhone(world) {
       await answered;
     } else if (method !== 'createFile' && !isAccepting && stalled.length === 0) {
       // Between the account check and the write itself a switch cannot be seen, so none is made.
-      if (strikes('account changes during a sync', 0.002)) device.signIn(world.someAccount());
+      if (strikes('account changes during a sync', 0.005)) device.signIn(world.someAccount());
     }
     await null;
     if (isDead) await never();
@@ -96,11 +96,11 @@ export async function createPhone(world) {
     seen = new Map(stored.records);
   }
 
-  async function change() {
+  async function change(planFor = randomPlan) {
     const { ledger, book } = app;
     try {
       await ledger.remember({ entitlement: { ...PRO, checkedAt: stampAt(clock()) } });
-      const plan = randomPlan(random, book(), lastChange);
+      const plan = planFor(random, book(), lastChange);
       lastChange = await ledger.change((...args) => {
         const records = plan(...args);
         isPlanned = records.length > 0;
@@ -133,7 +133,7 @@ export async function createPhone(world) {
     device,
     stored: () => stored,
     phase: () => cycle.state.getState().phase,
-    change: () => perform(change),
+    change: (planFor) => perform(() => change(planFor)),
     sync: () => perform(cycle.run),
     relaunch: () => perform(app.kill),
     acceptAccount,

@@ -30,3 +30,7 @@ export function randomPlan(random, book, lastChange) {
   ];
   return random.pick(weighted.flatMap(([weight, plan]) => Array(weight || 0).fill(plan)))();
 }
+
+/** An edit that every phone makes to the same record, so that stamps often tie. */
+export const clashingPlan = (random, book) =>
+  changes.editPerson(book.people[0]?.id, { ...book.people[0], note: `note ${random.below(1e6)}` });

@@ -4,9 +4,10 @@ import assert from 'node:assert/strict';
 import { createRandom, DAY_MS, NOW, sortedRecords, stubOf } from '../../storage/fixtures';
 import { createAccount, createFakeCloud } from '../../support/fakeCloud';
 import { createPhone } from './phone';
+import { clashingPlan } from './userActions';
 import { createWitness } from './witness';
 
-const STEPS = 160;
+const STEPS = 200;
 const CALM_ROUNDS = 5;
 
 const recordsIn = ({ files }) =>
@@ -42,6 +43,10 @@ export async function simulate(seed, count) {
     if (name?.startsWith('records')) home.files.set(name.replace('.json', ' 2.json'), file);
   }
 
+  async function editEverywhere() {
+    for (const phone of phones) if (phone !== away?.phone) await phone.change(clashingPlan);
+  }
+
   function leave(phone) {
     if (away) return;
     away = { phone, until: world.now + 60 * DAY_MS };
@@ -55,6 +60,7 @@ export async function simulate(seed, count) {
 
   const events = [
     [26, (phone) => phone.change()],
+    [3, editEverywhere],
     [30, (phone) => phone.sync()],
     [22, world.moveSomeFiles],
     [5, () => (world.now += random.below(48) * 3_600_000)],
