@@ -17,7 +17,13 @@ export function Banner({ text, onDismiss, testID, children }) {
         {children}
       </View>
       {onDismiss && (
-        <IconButton label={t('common.dismiss')} icon="close" size={20} onPress={onDismiss} />
+        <IconButton
+          label={t('common.dismiss')}
+          testID="dismiss-banner"
+          icon="close"
+          size={20}
+          onPress={onDismiss}
+        />
       )}
     </View>
   );

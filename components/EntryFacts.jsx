@@ -1,5 +1,5 @@
 // What an entry holds: day, times, length, amount, status and note.
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
@@ -17,8 +17,13 @@ export function EntryFacts({ entry, name, flags = [], noteLines }) {
         <Text kind="strong">{format.day(entry.date)}</Text>
         <Text kind="amount">{format.money(entry.amountCents)}</Text>
       </View>
-      <View style={shared.spread}>
-        <Hint>{format.shift(entry)}</Hint>
+      <View style={shared.row}>
+        {' '}
+        {/* Apart, so that a narrow row breaks between the times and the length. */}
+        <View style={styles.shift}>
+          {entry.startTime && <Hint>{`${format.times(entry)} · `}</Hint>}
+          <Hint>{format.length(entry.minutes)}</Hint>
+        </View>
         <StatusTag status={entry.status} />
       </View>
       {name && <Text kind="small">{name}</Text>}
@@ -31,3 +36,5 @@ export function EntryFacts({ entry, name, flags = [], noteLines }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ shift: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' } });

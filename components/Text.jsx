@@ -20,7 +20,7 @@ export const Heading = (props) => <Text kind="title" role="heading" {...props} /
 
 const figures = ['tabular-nums'];
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   title: { fontFamily: fonts.title, fontSize: 22 },
   total: { fontFamily: fonts.strong, fontSize: 32, fontVariant: figures },
   amount: { fontFamily: fonts.strong, fontSize: 16, fontVariant: figures },

@@ -29,7 +29,8 @@ export function Touchable({ onPress, role = 'button', style, ...props }) {
     <Pressable
       role={role}
       onPress={press}
-      style={({ pressed }) => [style, (pressed || running) && shared.pressed]}
+      aria-busy={running !== null}
+      style={({ pressed }) => [style, pressed && shared.pressed]}
       {...props}
     />
   );

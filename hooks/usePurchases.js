@@ -21,10 +21,13 @@ export function usePurchases(onPro) {
   const [message, setMessage] = useState(null);
 
   const reporting = (request) => async (product) => {
-    setMessage(null);
+    // One question to the store at a time, whichever button asks it.
+    if (message?.kind === 'info') return;
+    setMessage({ kind: 'info', text: t('purchase.waiting') });
     const outcome = await request(product).catch(() => 'notSaved');
-    if (outcome === 'success' || outcome === 'restored') onPro(t(`purchase.${outcome}`));
-    else if (outcome !== 'cancelled') setMessage(t(`purchase.${outcome}`));
+    const isPro = outcome === 'success' || outcome === 'restored';
+    setMessage(isPro || outcome === 'cancelled' ? null : { text: t(`purchase.${outcome}`) });
+    if (isPro) onPro(t(`purchase.${outcome}`));
   };
 
   return { message, buy: reporting(pro.buy), restore: reporting(pro.restore) };

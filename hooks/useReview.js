@@ -82,8 +82,7 @@ export function useReview({ personId, status, query, ticksDue }) {
     canTick,
     toggle,
     stop,
-    /** Starts selecting, or starts again, with nothing ticked. */
-    clear: () => select(new Set()),
+    start: () => select(new Set()),
     tickableIn: (week) =>
       week.entries.filter(
         (entry) => entry.status === (status === 'paid' ? 'paid' : 'unpaid') && canTick(entry),

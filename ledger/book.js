@@ -3,7 +3,7 @@
 import { kindOf } from './records';
 import { byPerson, totalsOf } from './totals';
 
-const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+export const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 
 const oldestFirst = (a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
 

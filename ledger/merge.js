@@ -1,8 +1,7 @@
 // Which version of a record wins, and what a pull does to the records on this device.
+import { compare } from './book';
 import { isStub } from './purge';
 import { isWellFormed, kindOf } from './records';
-
-const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 
 const hasStatus = (record, status) => record?.status === status && !record.deleted;
 

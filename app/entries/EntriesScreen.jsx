@@ -51,7 +51,7 @@ export default function EntriesScreen() {
             <StatusFilter
               value={status}
               onChange={setStatus}
-              onSelect={!review.ticks && review.rows.length > 0 && review.clear}
+              onSelect={!review.ticks && review.rows.length > 0 && review.start}
             />
           </>
         }

@@ -49,6 +49,7 @@ export function LockedEntry({ entry, canChange, onEdit }) {
       onClose={() => navigation.goBack()}
       footer={canChange && unlocks}
     >
+      {canChange && isPaid && <Text testID="paid-lock">{t('refusal.paidLocked')}</Text>}
       <View style={[shared.card, shared.row, { backgroundColor: palette[entry.status] }]}>
         <EntryFacts entry={entry} name={person?.name} />
       </View>
@@ -56,7 +57,6 @@ export function LockedEntry({ entry, canChange, onEdit }) {
         {format.working(entry.minutes, entry.rateCentsSnapshot, entry.amountCents)}
       </Hint>
       {!canChange && <ReadOnlyBanner />}
-      {canChange && isPaid && <Text testID="paid-lock">{t('refusal.paidLocked')}</Text>}
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { DialogHost } from '@/components/overlay/DialogHost';
 import { palette } from '@/constants/palette';
 
 import { PeopleScreen } from '../people/PeopleScreen';
-import { Scene } from './Scene';
+import { SCENE_LAYOUTS } from './sceneLayouts';
 import {
   Entries,
   PersonDetail,
@@ -35,12 +35,11 @@ const SHEET_OPTIONS = {
 const APP_TITLE = { enabled: false };
 const PREFETCH_DELAY_MS = 100;
 
-const asScene = ({ route, children }) => <Scene route={route}>{children}</Scene>;
 const withDialogs = ({ children }) => <DialogHost>{children}</DialogHost>;
 const tabBar = (props) => <TabBar {...props} />;
 
 const PeopleStack = () => (
-  <Stack.Navigator screenOptions={NO_HEADER} screenLayout={asScene}>
+  <Stack.Navigator screenOptions={NO_HEADER} {...SCENE_LAYOUTS}>
     <Stack.Screen name="People" component={PeopleScreen} />
     <Stack.Screen name="PersonDetail" component={PersonDetail} />
     <Stack.Screen name="Timeline" component={Timeline} />
@@ -48,7 +47,7 @@ const PeopleStack = () => (
 );
 
 const Tabs = () => (
-  <Tab.Navigator screenOptions={TAB_OPTIONS} screenLayout={asScene} tabBar={tabBar}>
+  <Tab.Navigator screenOptions={TAB_OPTIONS} {...SCENE_LAYOUTS} tabBar={tabBar}>
     <Tab.Screen name="PeopleTab" component={PeopleStack} />
     <Tab.Screen name="Entries" component={Entries} />
     <Tab.Screen name="Summaries" component={Summaries} />

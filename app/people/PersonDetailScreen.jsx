@@ -33,7 +33,7 @@ function Balance({ person, totals: { unpaid, paid, all } }) {
   return (
     <>
       <TotalCard
-        label={t('person.owed')}
+        label={t('person.owed', { name: person.name })}
         amount={format.money(unpaid.cents)}
         detail={t('people.unpaidHours', { length: format.length(unpaid.minutes) })}
         testID="unpaid-amount"
@@ -92,7 +92,7 @@ export default function PersonDetailScreen({ navigation, route }) {
             <StatusFilter
               value={status}
               onChange={setStatus}
-              onSelect={canSelect && review.clear}
+              onSelect={canSelect && review.start}
             />
           </>
         }

@@ -70,11 +70,8 @@ export default function PaywallSheet({ navigation, route }) {
       onClose={close}
       footer={
         <>
-          <Message testID="purchase-message" text={message} />
-          <View style={shared.spread}>
-            <Button pill kind="link" label={t('pro.restore')} testID="restore" onPress={restore} />
-            <Button pill kind="link" label={t('common.close')} onPress={close} />
-          </View>
+          <Message testID="purchase-message" {...message} />
+          <Button pill kind="link" label={t('pro.restore')} testID="restore" onPress={restore} />
         </>
       }
     >

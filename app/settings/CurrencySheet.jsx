@@ -12,6 +12,7 @@ import { shared } from '@/constants/styles';
 import { useClosingChange } from '@/hooks/useChange';
 import { useCurrency } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
+import { compare } from '@/ledger/book';
 import { chooseSetting } from '@/ledger/changes';
 import { fold } from '@/ledger/text';
 
@@ -34,7 +35,7 @@ export default function CurrencySheet({ navigation }) {
   const sought = fold(query.trim());
   const rank = ({ code }) => (fold(code) === sought ? 0 : code === current ? 1 : 2);
   const found = CURRENCIES.filter(({ words }) => words.includes(sought)).sort(
-    (a, b) => rank(a) - rank(b) || (a.code < b.code ? -1 : 1),
+    (a, b) => rank(a) - rank(b) || compare(a.code, b.code),
   );
 
   return (
@@ -55,6 +56,7 @@ export default function CurrencySheet({ navigation }) {
             label={label}
             testID={`currency-${code}`}
             chosen={code === current}
+            style={{ justifyContent: 'flex-start' }}
             onPress={() =>
               save(chooseSetting('currency', code), t('notice.currency', { code }), {
                 canUndo: false,

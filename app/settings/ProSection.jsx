@@ -59,7 +59,7 @@ export function ProSection() {
         testID="restore-purchases"
         onPress={restore}
       />
-      <Message testID="purchase-message" text={message} />
+      <Message testID="purchase-message" {...message} />
       <Button
         pill
         kind="option"

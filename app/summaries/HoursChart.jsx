@@ -1,6 +1,6 @@
 // Hours as bars, with labelled axes and the same figures in words.
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Hint, Text } from '@/components/Text';
@@ -11,6 +11,8 @@ import { useWords } from '@/hooks/useWords';
 const PLOT = { left: 48, top: 10, height: 140, below: 24 };
 const STEPS = [0, 1, 2, 3, 4];
 const ROUND_HOURS = [1, 2, 3, 4, 5, 6, 10, 20, 25, 50, 75, 100];
+
+const BAR_NAMES = { week: 'weekday', month: 'date', year: 'month' };
 
 const AxisLabel = (props) => (
   <SvgText fontSize={12} fontFamily={fonts.regular} fill={palette.secondary} {...props} />
@@ -31,10 +33,7 @@ export function HoursChart({ unit, bars }) {
   }
   const inWords = bars
     .filter((bar) => bar.minutes > 0)
-    .map(
-      ({ day, minutes }) =>
-        `${format.dayAs(unit === 'year' ? 'month' : 'date', day)}: ${format.length(minutes)}`,
-    );
+    .map(({ day, minutes }) => `${format.dayAs(BAR_NAMES[unit], day)}: ${format.length(minutes)}`);
 
   return (
     <View style={shared.lines} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -67,7 +66,14 @@ export function HoursChart({ unit, bars }) {
           </G>
         ))}
       </Svg>
-      <Hint testID="chart-text">{inWords.join(' · ') || t('summaries.empty')}</Hint>
+      <View testID="chart-text" style={styles.words}>
+        {inWords.map((text) => (
+          <Hint key={text}>{text}</Hint>
+        ))}
+        {inWords.length === 0 && <Hint>{t('summaries.empty')}</Hint>}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ words: { ...shared.wrap, columnGap: 20, rowGap: 2 } });

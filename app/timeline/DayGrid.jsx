@@ -1,6 +1,6 @@
 // The scrolling grid of one day, with its blocks and the span being dragged.
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
@@ -30,13 +30,22 @@ function describeSpan(span, date, rateCents, { format, explain }) {
   return refusal ? explain(refusal) : `${format.shift(value)} · ${format.money(value.amountCents)}`;
 }
 
-export function DayGrid({ day, blocks, rateCents, openAtMinute, lockedText, onOpen, onSelect }) {
+export function DayGrid({
+  day,
+  blocks,
+  rateCents,
+  usualStartMinute,
+  lockedText,
+  onOpen,
+  onSelect,
+}) {
   const words = useWords();
   const scroller = useAnimatedRef();
-  const [size, setSize] = useState(null);
+  const { width } = useWindowDimensions();
+  const [viewHeight, setViewHeight] = useState(0);
   const { gesture, liveSpan, span } = useSpanGesture({
     scroller,
-    viewHeight: size?.height ?? 0,
+    viewHeight,
     isEnabled: !lockedText,
     onSelect,
   });
@@ -51,22 +60,28 @@ export function DayGrid({ day, blocks, rateCents, openAtMinute, lockedText, onOp
     };
   });
 
-  function measure({ nativeEvent: { layout } }) {
-    const y = Math.max(0, openAtMinute - LEAD_IN_MINUTES) * POINTS_PER_MINUTE;
-    if (!size) scroller.current?.scrollTo({ y, animated: false });
-    setSize(layout);
-  }
+  const showWork = useEffectEvent(() => {
+    const minute = blocks.find(({ entry }) => entry.date === day)?.top ?? usualStartMinute;
+    scroller.current?.scrollTo({
+      y: Math.max(0, minute - LEAD_IN_MINUTES) * POINTS_PER_MINUTE,
+      animated: false,
+    });
+  });
+  const isMeasured = viewHeight > 0;
+  useEffect(() => {
+    if (isMeasured) showWork();
+  }, [day, isMeasured]);
 
   const framed = blocks.map((block) => ({
     entry: block.entry,
-    frame: frameOf(block, size?.width ?? 0),
+    frame: frameOf(block, width),
   }));
 
   return (
     <GestureHandlerRootView style={shared.fill}>
       <View style={styles.guide}>
         {/* The hint keeps its room during a drag, so that the grid stays still under the finger. */}
-        <Hint style={[shared.centred, span && styles.unseen]}>
+        <Hint maxFontSizeMultiplier={1.5} style={[shared.centred, span && styles.unseen]}>
           {lockedText ?? words.t('timeline.hint')}
         </Hint>
         {span && (
@@ -83,7 +98,12 @@ export function DayGrid({ day, blocks, rateCents, openAtMinute, lockedText, onOp
           </View>
         )}
       </View>
-      <Animated.ScrollView ref={scroller} testID="timeline-scroll" tabIndex={0} onLayout={measure}>
+      <Animated.ScrollView
+        ref={scroller}
+        testID="timeline-scroll"
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+      >
         <View style={styles.grid}>
           <Svg
             aria-hidden

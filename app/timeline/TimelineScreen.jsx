@@ -47,7 +47,14 @@ export default function TimelineScreen({ navigation, route }) {
     <Page
       hasBack
       title={person.name}
-      action={<Chip label={t('entry.today')} testID="timeline-today" onPress={() => goTo(today)} />}
+      action={
+        <Chip
+          label={t('entry.today')}
+          testID="timeline-today"
+          disabled={typed === today}
+          onPress={() => goTo(today)}
+        />
+      }
     >
       <View style={styles.controls}>
         <Stepper
@@ -87,7 +94,7 @@ export default function TimelineScreen({ navigation, route }) {
         day={day}
         blocks={blocks}
         rateCents={person.rateCents}
-        openAtMinute={usualStartMinute(book, personId)}
+        usualStartMinute={usualStartMinute(book, personId)}
         lockedText={whyLocked()}
         onOpen={open}
         onSelect={log}

@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { Figures } from '../Figures';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
+import { UnderDialog } from './UnderDialog';
 
 function Dialog({ title, figures, message, body, choices, cancelLabel, onAnswer }) {
   const { t } = useWords();
@@ -59,7 +60,7 @@ export function DialogHost({ children }) {
   return (
     <AskContext value={ask}>
       <View collapsable={false} aria-hidden={open !== null} style={shared.fill}>
-        {children}
+        <UnderDialog value={open !== null}>{children}</UnderDialog>
       </View>
       {open && <Dialog key={open.key} {...open.question} onAnswer={answer} />}
     </AskContext>

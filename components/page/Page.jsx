@@ -12,6 +12,10 @@ import { IconButton } from '../Button';
 import { Heading } from '../Text';
 import { OnShow } from './OnShow';
 
+// The header does not scroll, so a long name in it must leave the page its room.
+const LONG_TITLE = 16;
+const COMPACT_TITLE = { kind: 'label', maxFontSizeMultiplier: 1 };
+
 export function Page({ title, titleColor, hasBack, action, color = palette.page, children }) {
   const { t } = useWords();
   const navigation = useNavigation();
@@ -31,11 +35,16 @@ export function Page({ title, titleColor, hasBack, action, color = palette.page,
             <IconButton
               label={t('common.back')}
               testID="back"
-              icon="chevron-back"
+              icon="arrow-back"
               onPress={() => navigation.goBack()}
             />
           )}
-          <Heading color={titleColor} style={shared.fill}>
+          <Heading
+            testID="page-title"
+            color={titleColor}
+            style={shared.fill}
+            {...(title.length > LONG_TITLE && COMPACT_TITLE)}
+          >
             {title}
           </Heading>
           {action}

@@ -51,24 +51,13 @@ export function SelectionBar({ review }) {
             </Text>
             <Hint testID="selected-tally">{format.tally(all)}</Hint>
           </View>
-          <View style={[shared.wrap, shared.shrink]}>
-            {all.count > 0 && (
-              <Button
-                pill
-                kind="link"
-                label={t('common.clear')}
-                testID="select-none"
-                onPress={review.clear}
-              />
-            )}
-            <Button
-              pill
-              kind="link"
-              label={t('review.selectAll')}
-              testID="select-all"
-              onPress={review.selectAll}
-            />
-          </View>
+          <Button
+            pill
+            kind="link"
+            label={t('review.selectAll')}
+            testID="select-all"
+            onPress={review.selectAll}
+          />
         </View>
       </View>
       {review.skipped > 0 && (

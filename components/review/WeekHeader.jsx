@@ -59,10 +59,10 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE,
     paddingHorizontal: PAGE_PADDING,
   },
-  dots: { flexDirection: 'row', gap: 2 },
+  dots: { flexDirection: 'row', gap: 1 },
   dot: {
-    minWidth: 20,
-    paddingVertical: 2.5,
+    minWidth: 18,
+    paddingVertical: 1.5,
     textAlign: 'center',
     borderRadius: 10,
     overflow: 'hidden',

@@ -1,0 +1,9 @@
+// A flow is `{ name, records, local, now, run(user, expect) }`. Each runs in Chromium and under both
+// native presets.
+import { acceptance } from './acceptance';
+import { logging } from './logging';
+import { paying } from './paying';
+import { people } from './people';
+import { pro } from './pro';
+
+export const FLOWS = { acceptance, people, logging, paying, pro };

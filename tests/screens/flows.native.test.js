@@ -1,0 +1,14 @@
+import { FLOWS } from '../flows';
+import { inZone } from '../support/zone';
+import { openApp } from './nativeUser';
+
+inZone('America/New_York');
+
+describe.each(Object.entries(FLOWS))('%s', (group, flows) => {
+  test.each(flows.map((flow) => [flow.name, flow]))(
+    '%s',
+    async (title, { name, run, ...start }) => {
+      await run(await openApp(start), expect);
+    },
+  );
+});

@@ -1,0 +1,153 @@
+// Uses the whole app under Jest's iOS or Android preset, with the calls of `tests/browser/browserUser`.
+import './nativeMocks';
+
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { randomUUID } from 'node:crypto';
+import { AppState, Platform } from 'react-native';
+
+import { App } from '@/app/App';
+import { dayOf } from '@/ledger/days';
+import { timeOf } from '@/ledger/shifts';
+import { createBilling } from '@/services/billing';
+import { deviceRegion } from '@/services/region';
+import { createJournal } from '@/services/storage/journal';
+import { createStores } from '@/store/createStores';
+
+import { diskWith, emptyDisk, launchStorage, storedPairs } from '../support/fakeAsyncStorage';
+import { NOW } from '../support/household';
+
+const PATIENCE = { timeout: 20_000, interval: 10, onTimeout: (error) => error };
+const EVEN_HIDDEN = { includeHiddenElements: true };
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+const hasText = (node, text = '') =>
+  typeof text === 'string' ? textOf(node).includes(text) : text.test(textOf(node));
+
+/** Under a sheet a page is still in sight, but not under another page or tab. */
+function isInSight(node) {
+  if (!node) return true;
+  const isCoveredPage =
+    node.props['aria-hidden'] &&
+    /Screen/.test(node.type) &&
+    node.findAllByProps({ role: 'tablist' }).length === 0;
+  return !isCoveredPage && isInSight(node.parent);
+}
+
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+/** `fault` is `launchStorage`'s. The other options replace the device's services. */
+export async function openApp({ records = [], local, now = NOW, fault, ...services } = {}) {
+  const disk =
+    records.length > 0 || local ? diskWith(await storedPairs(records, local)) : emptyDisk();
+  let view;
+
+  async function launch() {
+    view?.unmount();
+    const storage = launchStorage(disk, { platform: Platform.OS, fault });
+    user.stores = createStores({
+      createJournal: () => createJournal({ ...storage, defer() {} }),
+      syncStore: null,
+      createBilling,
+      clock: () => now,
+      newId: randomUUID,
+      region: deviceRegion(),
+      ...services,
+    });
+    view = render(<App stores={user.stores} />);
+    await act(user.stores.ledger.open);
+    await settle();
+  }
+
+  const inSight = (id, text) =>
+    view.queryAllByTestId(id, EVEN_HIDDEN).filter((node) => isInSight(node) && hasText(node, text));
+  const last = (nodes, what) => {
+    if (nodes.length === 0)
+      throw new Error(`Nothing shows ${what}. On screen:\n${textOf(view.root)}`);
+    return nodes.at(-1);
+  };
+  const until = (check) => waitFor(check, PATIENCE);
+  const find = (id, text) => until(() => last(inSight(id, text), `${id} ${text ?? ''}`));
+  // Unlike `find`, this passes over whatever a sheet or dialog covers.
+  const reach = (id, text) =>
+    until(() =>
+      last(
+        view.queryAllByTestId(id).filter((node) => hasText(node, text)),
+        `${id} ${text ?? ''}`,
+      ),
+    );
+
+  async function fire(node, ...event) {
+    fireEvent(await node, ...event);
+    await settle();
+  }
+
+  async function withPicker(id, use, close) {
+    await fire(reach(id), 'press');
+    const isIos = Platform.OS === 'ios';
+    const options = isIos
+      ? (await find('ios-picker')).props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+    await act(async () => use(options));
+    if (isIos) await fire(reach(close), 'press');
+  }
+
+  const user = {
+    taps: 0,
+    find,
+    async tap(id, text) {
+      user.taps += 1;
+      await fire(reach(id, text), 'press');
+    },
+    choose: (name) => fire(view.getAllByRole('radio', { name }).at(-1), 'press'),
+    longPress: (id, text) => fire(reach(id, text), 'longPress'),
+    type: (id, value) => fire(reach(id), 'changeText', value),
+    pick: (id, value) =>
+      withPicker(
+        id,
+        ({ mode, onValueChange }) =>
+          onValueChange({}, new Date(mode === 'date' ? `${value}T12:00` : `2020-01-15T${value}`)),
+        'confirm',
+      ),
+    picked: (id, expected) =>
+      withPicker(
+        id,
+        ({ mode, value }) => expect((mode === 'date' ? dayOf : timeOf)(value)).toBe(expected),
+        'cancel',
+      ),
+    holds: async (id, value) => expect((await find(id)).props.value).toBe(value),
+    sees: find,
+    reads: (id, text) =>
+      until(() =>
+        expect(textOf(last(inSight(id), id))).toEqual(
+          typeof text === 'string' ? text : expect.stringMatching(text),
+        ),
+      ),
+    counts: (id, count, text) => until(() => expect(inSight(id, text).length).toBe(count)),
+    async everything() {
+      const labels = view.root
+        .findAll((node) => typeof node.type === 'string')
+        .map(({ props }) => {
+          return [props.accessibilityLabel, props['aria-label'], props.accessibilityValue?.text]
+            .filter(Boolean)
+            .join('\n');
+        });
+      return [textOf(view.root), ...labels].join('\n');
+    },
+    async shared(action) {
+      shareAsync.mockClear();
+      await action();
+      return Buffer.from(await new File(shareAsync.mock.lastCall[0]).bytes()).toString('utf8');
+    },
+    async comeBackAt(moment) {
+      now = moment;
+      await act(async () => AppState.addEventListener.mock.lastCall[1]('active'));
+      await settle();
+    },
+    restart: launch,
+  };
+  await launch();
+  return user;
+}

@@ -1,0 +1,152 @@
+// What differs on a phone, and what happens when storage fails.
+import './nativeMocks';
+
+import { act, fireEvent } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { impactAsync } from 'expo-haptics';
+import { openURL } from 'expo-linking';
+import { BackHandler, Platform } from 'react-native';
+
+import { createClosedBilling } from '@/services/billing/closedBilling';
+import { reportCrash } from '@/services/crashReports';
+
+import { saveEntry } from '../flows/steps';
+import { entry, person, PRO } from '../support/household';
+import { inZone } from '../support/zone';
+import { openApp, settle } from './nativeUser';
+
+inZone('America/New_York');
+afterEach(() => jest.restoreAllMocks());
+
+const ana = person('Ana');
+const records = [ana, entry(ana, '2026-06-10', '13:00-16:00')];
+
+test('a failed save says so, keeps what was typed, and can be tried again', async () => {
+  let isFull = true;
+  const user = await openApp({ records, fault: (step) => isFull && step === 'call' && 'fail' });
+  await user.tap('card-log-time');
+  await user.type('entry-note', 'park');
+  await user.tap('entry-save');
+  await user.sees('save-error', 'could not be saved');
+  await user.holds('entry-note', 'park');
+  await user.reads('total-owed', '$75.00');
+  expect(impactAsync).not.toHaveBeenCalled();
+  isFull = false;
+  await saveEntry(user);
+  await user.reads('total-owed', '$150.00');
+  expect(impactAsync).toHaveBeenCalledWith('light');
+});
+
+test('a failed read is never shown as an empty ledger', async () => {
+  let isFailing = true;
+  const user = await openApp({ records, fault: (step) => isFailing && step === 'list' && 'fail' });
+  await user.sees('trouble', 'could not be opened');
+  await user.counts('add-person', 0);
+  isFailing = false;
+  await user.tap('retry');
+  await user.reads('total-owed', '$75.00');
+});
+
+test('a second tap on Save does nothing, however slow storage is', async () => {
+  const user = await openApp({ records });
+  await user.tap('card-log-time');
+  const { ledger } = user.stores;
+  const { change } = ledger;
+  let finishWrite;
+  const slowWrite = new Promise((resolve) => (finishWrite = resolve));
+  ledger.change = (plan) => slowWrite.then(() => change(plan));
+  await user.tap('entry-save');
+  await user.tap('entry-save');
+  await act(async () => finishWrite());
+  await user.counts('entry-save', 0);
+  await user.reads('total-owed', '$150.00');
+});
+
+test('a second tap on Buy does nothing', async () => {
+  const purchase = jest.fn(() => new Promise(() => {}));
+  const getProducts = async () => [
+    { id: 'life', type: 'lifetime', localizedPrice: '9', introOffer: null },
+  ];
+  const user = await openApp({
+    records,
+    createBilling: () => ({ ...createClosedBilling(), getProducts, purchase }),
+  });
+  await user.tap('add-person');
+  const buy = await user.find('buy-lifetime');
+  fireEvent.press(buy);
+  fireEvent.press(buy);
+  await user.sees('purchase-message', 'Waiting for the store');
+  expect(purchase.mock.calls).toEqual([['life']]);
+});
+
+test('a release build says that purchases are unavailable, and has no switches', async () => {
+  jest.replaceProperty(global, '__DEV__', false);
+  const user = await openApp({ records, local: PRO });
+  await user.tap('tab-settings');
+  await user.sees('pro-status', 'Free plan');
+  await user.counts('switch-lifetime', 0);
+  await user.tap('see-pro');
+  await user.sees('store-trouble', 'unavailable');
+});
+
+test('a screen that crashes is reported, and shows a way back', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const user = await openApp({ records });
+  const error = new Error('broken');
+  user.stores.pro.switches = () => {
+    throw error;
+  };
+  await user.tap('tab-settings');
+  await user.tap('retry', 'Back to People');
+  await user.reads('total-owed', '$75.00');
+  expect(reportCrash.mock.lastCall[0]).toBe(error);
+});
+
+test('Back closes a dialog, then a sheet, then selection, then the page', async () => {
+  const handlers = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((name, handler) => {
+    handlers.unshift(handler);
+    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+  });
+  async function back() {
+    await act(async () => [...handlers].some((handler) => handler()));
+    await settle();
+  }
+  const user = await openApp({ records });
+  await user.tap('card-mark-paid');
+  await user.tap('open-entry');
+  await user.type('entry-note', 'park');
+  await back();
+  await user.sees('confirm', 'Discard');
+  await back();
+  await user.holds('entry-note', 'park');
+  await user.type('entry-note', '');
+  await back();
+  await user.counts('entry-save', 0);
+  await user.sees('mark-paid');
+  await back();
+  await user.sees('log-time');
+  await back();
+  await user.sees('card-log-time');
+});
+
+test('exports do not pile up', async () => {
+  const user = await openApp({ records, local: PRO });
+  await user.tap('tab-settings');
+  await user.tap('settings-export');
+  await user.tap('export-share');
+  await user.pick('export-from', '2026-06-01');
+  await user.tap('export-share');
+  expect(new Directory(Paths.cache, 'exports').list().map(({ name }) => name)).toEqual([
+    'hours-2026-06-01-to-2026-12-31.csv',
+  ]);
+});
+
+test('Manage subscription opens this platform’s store', async () => {
+  const user = await openApp();
+  await user.tap('tab-settings');
+  await user.tap('manage-subscription');
+  expect(openURL.mock.lastCall[0]).toContain(
+    Platform.OS === 'ios' ? 'apps.apple.com' : 'play.google.com',
+  );
+});

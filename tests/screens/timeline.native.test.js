@@ -1,0 +1,85 @@
+import './nativeMocks';
+
+import { act, fireEvent } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { saveEntry } from '../flows/steps';
+import { entry, person, TODAY } from '../support/household';
+import { inZone } from '../support/zone';
+import { openApp, settle } from './nativeUser';
+
+inZone('America/New_York');
+
+const ana = person('Ana');
+
+async function openTimeline(worker = ana, ...entries) {
+  const user = await openApp({ records: [worker, ...entries] });
+  if (worker.archived) await user.tap('show-archived');
+  await user.tap('person-row');
+  await user.tap('open-timeline');
+  fireEvent(await user.find('timeline-scroll'), 'layout', {
+    nativeEvent: { layout: { height: 600 } },
+  });
+  return user;
+}
+
+async function gesture(id, events) {
+  await act(async () => fireGestureHandler(getByGestureTestId(id), events));
+  await settle();
+}
+
+function drag(fromHour, toHour, ending = State.END) {
+  const at = (hour, state) => ({ state, y: hour * 60, absoluteY: hour * 60 - 300 });
+  return gesture('hold', [
+    at(fromHour, State.BEGAN),
+    at(fromHour, State.ACTIVE),
+    at(toHour, State.ACTIVE),
+    at(toHour, ending),
+  ]);
+}
+
+test('acceptance 3: timeline entry', async () => {
+  const user = await openTimeline();
+  await drag(9.05, 10.45);
+  expect(selectionAsync).toHaveBeenCalled();
+  await user.reads('entry-working', '1 h 30 min × 25.00 = 37.50');
+  await user.picked('entry-start', '09:00');
+  await saveEntry(user);
+  await user.sees('timeline-block', /9:00 AM–10:30 AM\$37\.50Unpaid/);
+});
+
+test.each([
+  ['upward', 14, 12.25, '1 h 45 min'],
+  ['past the bottom', 22, 25, '2 h ×'],
+  ['over the whole day', 0, 24, '24 h'],
+  ['that never moves', 9, 9, '1 h ×'],
+])('a drag %s', async (name, from, to, working) => {
+  const user = await openTimeline();
+  await drag(from, to);
+  await user.sees('entry-working', working);
+});
+
+test('a cancelled drag opens nothing', async () => {
+  const user = await openTimeline();
+  await drag(9, 11, State.CANCELLED);
+  await user.counts('timeline-span', 0);
+  await user.counts('entry-save', 0);
+});
+
+test('a tap offers an hour, on the day that is shown', async () => {
+  const user = await openTimeline();
+  await user.tap('previous-day');
+  await gesture('tap', [{ y: 11.6 * 60 }]);
+  await user.picked('entry-date', '2026-06-16');
+  await user.picked('entry-end', '12:30');
+});
+
+test('an archived person’s day takes no new time, and its blocks still open', async () => {
+  const archived = person('Ben', { archived: true });
+  const user = await openTimeline(archived, entry(archived, TODAY, '09:00-10:00'));
+  expect(getByGestureTestId('hold').config.enabled).toBe(false);
+  await user.tap('timeline-block');
+  await user.sees('entry-delete');
+});

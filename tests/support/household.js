@@ -1,0 +1,62 @@
+// Records for tests, and the moment at which the screen tests run.
+import { amountFor } from '@/ledger/money';
+import { clockSpan } from '@/ledger/shifts';
+
+import { idOf } from '../storage/fixtures';
+
+/** A Wednesday evening in New York. */
+export const NOW = Date.parse('2026-06-17T18:00:00-04:00');
+export const TODAY = '2026-06-17';
+
+let count = 0;
+
+function recordOf(fields) {
+  count += 1;
+  const stamp = new Date(Date.parse('2026-01-01') + count * 1000).toISOString();
+  return {
+    id: idOf(count),
+    note: '',
+    createdAt: stamp,
+    updatedAt: stamp,
+    deleted: false,
+    ...fields,
+  };
+}
+
+export const person = (name, fields) =>
+  recordOf({ name, role: 'nanny', rateCents: 2500, archived: false, ...fields });
+
+/** A shift from `'13:00-16:00'`, or from a number of minutes. */
+export function shiftOf(when) {
+  if (typeof when === 'number') return { startTime: null, endTime: null, minutes: when };
+  const [startTime, endTime] = when.split('-');
+  const { start, end } = clockSpan(TODAY, { startTime, endTime });
+  return { startTime, endTime, minutes: end - start };
+}
+
+export function entry(worker, date, when, { rateCents = worker.rateCents, ...fields } = {}) {
+  const shift = shiftOf(when);
+  return recordOf({
+    personId: worker.id,
+    date,
+    ...shift,
+    rateCentsSnapshot: rateCents,
+    amountCents: amountFor(shift.minutes, rateCents),
+    status: 'unpaid',
+    paidMarkedAt: null,
+    ...fields,
+  });
+}
+
+export const PAID = { status: 'paid', paidMarkedAt: '2026-01-02T12:00:00.000Z' };
+
+/** What a device remembers after buying Pro for life. */
+export const proAt = (moment) => ({
+  entitlement: {
+    isPro: true,
+    productType: 'lifetime',
+    expiresAt: null,
+    checkedAt: new Date(moment).toISOString(),
+  },
+});
+export const PRO = proAt(NOW);
