@@ -14,7 +14,7 @@ const CURRENCY = '(?:[A-Z]{0,2}[$€£¥₠-₿฿]|[A-Z]{3}|usd|eur|gbp|[kK]r\\
 const CURRENCY_AT_EDGE = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'g');
 const PER_HOUR = /\s*(?:\/|per|an)\s*(?:h|hr|hour)$/i;
 const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED = /^(\d{1,3}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+const GROUPED = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
 function splitDecimal(text) {
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) throw new Refusal('rateAmbiguous', { text });

@@ -51,3 +51,8 @@ jest.mock('@/services/crashReports');
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale']) {
   delete Intl[name];
 }
+
+// Under Jest no view has a native tag, which Reanimated would warn about on each timeline.
+const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
+
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -42,9 +42,10 @@ function inICloud() {
 }
 
 async function openPair(link, records) {
-  const first = await openApp({ records, syncStore: link.stores[0] });
-  link.deliver();
+  // Only the app that started last can be tapped.
   const second = await openApp({ syncStore: link.stores[1], now: NOW + 60_000 });
+  link.deliver();
+  const first = await openApp({ records, syncStore: link.stores[0] });
   async function syncBoth() {
     for (const user of [first, second, first]) {
       await act(user.stores.sync.run);
@@ -82,6 +83,8 @@ test.each(LINKS)('acceptance 11: offline logging, through %s', async (name, conn
   link.setOnline(true);
   await announceNetwork();
   await announceNetwork();
+  await second.reads('total-owed', '$75.00');
+  await second.restart();
   await second.tap('person-row', 'Ana');
   await second.sees('entry-row', '$75.00');
 });

@@ -1,5 +1,7 @@
 // Records for tests, and the moment at which the screen tests run.
+import { openBook } from '@/ledger/book';
 import { amountFor } from '@/ledger/money';
+import { attempt } from '@/ledger/refusal';
 import { clockSpan } from '@/ledger/shifts';
 
 import { idOf } from '../storage/fixtures';
@@ -60,3 +62,12 @@ export const proAt = (moment) => ({
   },
 });
 export const PRO = proAt(NOW);
+
+export const bookOf = (...records) =>
+  openBook(new Map(records.map((record) => [record.id, record])));
+
+/** The code with which `rule` refuses. */
+export const refusalOf = (rule) => attempt(rule).refusal?.code;
+
+/** Options that make a fast-check property repeatable. */
+export const SEEDED = { seed: 20260617, numRuns: 300 };

@@ -1,0 +1,117 @@
+// The rules hold on the write path, whatever a screen offers.
+import * as changes from '@/ledger/changes';
+
+import { shiftFor } from '../storage/fixtures';
+import { entry, PAID, person, PRO, TODAY } from '../support/household';
+import { openLedger } from './openLedger';
+
+const [ana, ben, retired] = [person('Ana'), person('Ben'), person('Cleo', { archived: true })];
+const [owed, paid, bens] = [
+  entry(ana, TODAY, 60),
+  entry(ana, TODAY, 120, PAID),
+  entry(ben, TODAY, 60),
+];
+const records = [ana, ben, retired, owed, paid, bens];
+const NEW_PERSON = { name: 'Dee', role: 'tutor', rateCents: 3000, note: '' };
+
+async function expectRefusal(plan, code, local) {
+  const { ledger, book } = await openLedger(records, local);
+  const before = book();
+  await expect(ledger.change(plan(before))).rejects.toMatchObject({ code });
+  expect(book()).toBe(before);
+}
+
+test.each([
+  ['editing a paid entry', () => changes.editEntry(paid.id, shiftFor(ana.id)), 'paidLocked'],
+  ['deleting a paid entry', () => changes.deleteEntry(paid.id), 'paidLocked'],
+  [
+    'repricing a paid entry',
+    (book) => changes.repriceEntries([book.records.get(paid.id)], []),
+    'paidLocked',
+  ],
+  ['logging for an archived person', () => changes.logShifts(shiftFor(retired.id)), 'archived'],
+  [
+    'one late day among several',
+    () => changes.logShifts({ ...shiftFor(ana.id), dates: [TODAY, '2026-06-25'] }),
+    'dayTooLate',
+  ],
+  [
+    'a rate over the limit',
+    () => changes.editPerson(ana.id, { ...NEW_PERSON, rateCents: 100_001 }),
+    'rateTooHigh',
+  ],
+  [
+    'a note over the limit',
+    () => changes.logShifts(shiftFor(ana.id, 'x'.repeat(501))),
+    'noteTooLong',
+  ],
+  [
+    'marking a version that is not the stored one',
+    () => changes.markEntries([{ ...owed, minutes: 1 }], 'paid'),
+    'changed',
+  ],
+])('%s is refused', (name, plan, code) => expectRefusal(plan, code, PRO));
+
+test.each([
+  ['adding a person', () => changes.addPerson(NEW_PERSON), 'freeLimit'],
+  ['editing a later person', () => changes.editPerson(ben.id, NEW_PERSON), 'readOnly'],
+  ['deleting them', () => changes.deletePerson(ben.id), 'readOnly'],
+  ['logging for them', () => changes.logShifts(shiftFor(ben.id)), 'readOnly'],
+  [
+    'marking their entry',
+    (book) => changes.markEntries([book.records.get(bens.id)], 'paid'),
+    'readOnly',
+  ],
+  ['moving an entry to them', () => changes.editEntry(owed.id, shiftFor(ben.id)), 'readOnly'],
+  ['moving an entry from them', () => changes.editEntry(bens.id, shiftFor(ana.id)), 'readOnly'],
+])('without Pro, %s is refused', (name, plan, code) => expectRefusal(plan, code));
+
+test('an archived person fills the free place, and Undo cannot bring back a second', async () => {
+  const { ledger } = await openLedger([retired]);
+  await expect(ledger.change(changes.addPerson(NEW_PERSON))).rejects.toMatchObject({
+    code: 'freeLimit',
+  });
+  const deletion = await ledger.change(changes.deletePerson(retired.id));
+  await ledger.change(changes.addPerson(NEW_PERSON));
+  await expect(ledger.change(changes.undoChange(deletion))).rejects.toMatchObject({
+    code: 'freeLimit',
+  });
+});
+
+test('of two people made in one instant, the lower id is the editable one', async () => {
+  const { ledger } = await openLedger([{ ...ben, createdAt: ana.createdAt }, ana]);
+  await expect(ledger.change(changes.logShifts(shiftFor(ben.id)))).rejects.toMatchObject({
+    code: 'readOnly',
+  });
+  expect((await ledger.change(changes.logShifts(shiftFor(ana.id)))).after).toHaveLength(1);
+});
+
+test('Undo is a new change that leaves alone what has changed since', async () => {
+  const { ledger, book } = await openLedger([ana]);
+  const logged = await ledger.change(
+    changes.logShifts({ ...shiftFor(ana.id), dates: ['2026-06-01', '2026-06-02'] }),
+  );
+  const [first, second] = logged.after;
+  await ledger.change(changes.markEntries([first], 'paid'));
+  const { after } = await ledger.change(changes.undoChange(logged));
+  expect(after).toMatchObject([{ id: second.id, deleted: true }]);
+  expect(after[0].updatedAt > second.updatedAt).toBe(true);
+  expect(book().entries).toMatchObject([{ id: first.id, status: 'paid' }]);
+});
+
+test('records have exactly the specified fields, and the first person fixes the currency', async () => {
+  const { ledger, book } = await openLedger([]);
+  const [added] = (await ledger.change(changes.addPerson(NEW_PERSON))).after;
+  const [logged] = (await ledger.change(changes.logShifts(shiftFor(added.id)))).after;
+  const fieldsOf = (record) => Object.keys(record).sort().join(' ');
+  expect(fieldsOf(added)).toBe('archived createdAt deleted id name note rateCents role updatedAt');
+  expect(fieldsOf(logged)).toBe(
+    'amountCents createdAt date deleted endTime id minutes note paidMarkedAt personId rateCentsSnapshot startTime status updatedAt',
+  );
+  expect(book().currency).toBe('USD');
+  const [marked] = (await ledger.change(changes.markEntries([logged], 'paid'))).after;
+  expect(marked.paidMarkedAt).toBe('2026-06-17T22:00:00.000Z');
+  expect(
+    (await ledger.change(changes.markEntries([marked], 'unpaid'))).after[0].paidMarkedAt,
+  ).toBeNull();
+});
