@@ -18,7 +18,6 @@ export function EntryFacts({ entry, name, flags = [], noteLines }) {
         <Text kind="amount">{format.money(entry.amountCents)}</Text>
       </View>
       <View style={shared.row}>
-        {' '}
         {/* Apart, so that a narrow row breaks between the times and the length. */}
         <View style={styles.shift}>
           {entry.startTime && <Hint>{`${format.times(entry)} · `}</Hint>}

@@ -1,9 +1,9 @@
 // A line that tells the user something, which a screen reader also speaks when it appears.
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,9 +16,7 @@ const KINDS = {
 };
 
 export function Message({ kind = 'error', text, testID }) {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text, { isNews: true });
   if (!text) return null;
   const { icon, color, role } = KINDS[kind];
   return (

@@ -5,7 +5,7 @@ import { shared } from '@/constants/styles';
 
 import { Pressable } from './Pressable';
 
-export function Touchable({ onPress, role = 'button', style, ...props }) {
+export function Touchable({ onPress, role = 'button', disabled, style, ...props }) {
   const isLocked = useRef(false);
   const [running, setRunning] = useState(null);
 
@@ -29,7 +29,8 @@ export function Touchable({ onPress, role = 'button', style, ...props }) {
     <Pressable
       role={role}
       onPress={press}
-      aria-busy={running !== null}
+      // Always given: Android re-enables a view only when told to.
+      disabled={Boolean(disabled)}
       style={({ pressed }) => [style, pressed && shared.pressed]}
       {...props}
     />

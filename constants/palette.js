@@ -17,6 +17,7 @@ export const palette = {
   border: '#CCCCCC',
   rule: '#E6E6E6',
   backdrop: 'rgba(0, 0, 0, 0.3)',
+  unseen: 'rgba(255, 255, 255, 0.01)',
   info: '#E3F2FD',
   notice: '#263238',
   // Green and orange mean status, and nothing else.

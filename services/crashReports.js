@@ -23,14 +23,18 @@ export function startCrashReports(apiKey) {
   if (!apiKey) return;
   // Bugsnag watches the network through NetInfo, which would otherwise ping a Google host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  Bugsnag.start({
-    apiKey,
-    autoTrackSessions: false,
-    enabledBreadcrumbTypes: [],
-    logger: null,
-    onError: keepOnlyCode,
-  });
-  isStarted = true;
+  try {
+    Bugsnag.start({
+      apiKey,
+      autoTrackSessions: false,
+      enabledBreadcrumbTypes: [],
+      logger: null,
+      onError: keepOnlyCode,
+    });
+    isStarted = true;
+  } catch {
+    // Starting reads the keychain, which can throw. The app matters more than its reports.
+  }
 }
 
 /** Reports an error that the app caught, such as a screen that crashed. */

@@ -5,6 +5,7 @@ import { Message } from '@/components/Message';
 import { Hint, Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { addDays } from '@/ledger/days';
@@ -50,6 +51,9 @@ export function Working({ form, original }) {
   const book = useBook();
   const { drafts, hint, values } = form;
 
+  const sum = sumLines(drafts, words).join('\n');
+  useAnnouncement(sum);
+
   if (drafts.length === 0) {
     // Once Save has been pressed, the cause is at its field.
     return (
@@ -77,7 +81,7 @@ export function Working({ form, original }) {
           </Text>
         )}
         <Text kind={isSeveral ? 'small' : 'amount'} testID="entry-working" style={shared.centred}>
-          {sumLines(drafts, words).join('\n')}
+          {sum}
         </Text>
         {original?.status !== 'paid' && (
           <Text kind="small" testID="entry-balance" style={shared.centred}>

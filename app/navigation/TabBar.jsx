@@ -1,6 +1,7 @@
 // The foot of the app: the latest notice, and the four tabs.
+import { StatusBar } from 'expo-status-bar';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/Icon';
@@ -31,7 +32,8 @@ function Tab({ route, isCurrent, navigation }) {
   }
   return (
     <Touchable
-      role="tab"
+      // VoiceOver has no tab role, and would not say that this can be pressed.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isCurrent}
       testID={`tab-${id}`}
       style={styles.tab}
@@ -51,6 +53,7 @@ export function TabBar({ state, navigation, insets }) {
   const dismiss = useCallback(() => stores.notice.setState(null, true), [stores]);
   return (
     <View>
+      {state.routes[state.index].name === 'Settings' && <StatusBar style="light" />}
       {notice && <NoticeBar key={notice.key} notice={notice} onDismiss={dismiss} />}
       <View role="navigation">
         <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>

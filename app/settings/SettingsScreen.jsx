@@ -1,6 +1,4 @@
 // The Settings tab: a green header over a white panel.
-import { useFocusEffect } from '@react-navigation/native';
-import { setStatusBarStyle } from 'expo-status-bar';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -19,18 +17,12 @@ import { Section } from './Section';
 import { SyncSection } from './SyncSection';
 import { TestStoreSection } from './TestStoreSection';
 
-function lightStatusBar() {
-  setStatusBarStyle('light');
-  return () => setStatusBarStyle('dark');
-}
-
 export default function SettingsScreen({ navigation }) {
   const { t } = useWords();
   const { ledger } = useStores();
   const notifyingFailure = useNotifyingFailure();
   const currency = useCurrency();
   const weekStart = useWeekStart();
-  useFocusEffect(lightStatusBar);
 
   return (
     <Page title={t('settings.title')} titleColor={palette.onColor} color={palette.header}>

@@ -9,6 +9,7 @@ import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { colorOfPerson, palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBook, useIsPro, useToday, useWeekStart } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { addDays, periodAround } from '@/ledger/days';
@@ -31,8 +32,10 @@ function Summary({ unit, from, to, onUnit, onDay }) {
     unit === 'week'
       ? format.dayRange(from, to)
       : format.dayAs(unit === 'month' ? 'monthWithYear' : 'year', from);
+  useAnnouncement(title);
   return (
     <>
+      {' '}
       <ChipGroup
         label={t('summaries.period')}
         options={UNITS.map((value) => ({

@@ -62,6 +62,13 @@ export function BlockFace({ entry, frame, day, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  face: { position: 'absolute', overflow: 'hidden', paddingHorizontal: 8, paddingVertical: 6 },
+  face: {
+    // On Android, gestures look through a view that has no background at all.
+    backgroundColor: palette.unseen,
+    position: 'absolute',
+    overflow: 'hidden',
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+  },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

@@ -5,16 +5,21 @@ import { View } from 'react-native';
 import { shared } from '@/constants/styles';
 
 import { Message } from '../Message';
-import { RevealContext } from '../overlay/Sheet';
+import { RevealContext } from '../overlay/useReveal';
 import { Text } from '../Text';
 
-export function Field({ label, error, style, children }) {
-  const reveal = use(RevealContext);
+export function Field({ label, error, isFocused, style, children }) {
+  const { reveal, setFocused } = use(RevealContext);
   const view = useRef(null);
   const hasError = Boolean(error);
   useEffect(() => {
     if (hasError) reveal(view.current);
   }, [hasError, reveal]);
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setFocused(view.current);
+    return () => setFocused(null);
+  }, [isFocused, setFocused]);
 
   return (
     <View ref={view} collapsable={false} style={[shared.lines, style]}>

@@ -5,14 +5,15 @@ import { useToday } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { dayOf, EARLIEST_DAY, noonOf } from '@/ledger/days';
 import { DEFAULT_START } from '@/ledger/habits';
-import { minuteOf, timeOf } from '@/ledger/shifts';
 
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useSystemPicker } from './useSystemPicker';
 
-// Times are picked on a day when no zone changes its clocks, so that every time can be chosen.
-const onPlainDay = (time) => new Date(2020, 0, 15, 0, minuteOf(time));
+// Times are picked in UTC. No clock change skips one there, and Hermes and the picker, which can
+// disagree about a zone's past offsets, cannot disagree about it.
+const timeOptions = (time) => ({ value: new Date(`2020-01-15T${time}:00Z`), timeZoneName: 'UTC' });
+const pickedTime = (moment) => moment.toISOString().slice(11, 16);
 
 /** `mode` is date or time. An empty time opens at `startAt`. */
 export function PickerInput({
@@ -39,8 +40,8 @@ export function PickerInput({
           minimumDate: noonOf(EARLIEST_DAY),
           maximumDate: max && noonOf(max),
         }
-      : { value: onPlainDay(value || startAt || DEFAULT_START) };
-    pick(label, { mode, ...options }, (picked) => onChange((isDate ? dayOf : timeOf)(picked)));
+      : timeOptions(value || startAt || DEFAULT_START);
+    pick(label, { mode, ...options }, (picked) => onChange((isDate ? dayOf : pickedTime)(picked)));
   }
 
   return (

@@ -1,4 +1,5 @@
 // Fields that are typed into.
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { palette } from '@/constants/palette';
@@ -19,16 +20,21 @@ const Input = ({ label, style, ...props }) => (
   />
 );
 
-export const TextField = ({ label, error, style, ...props }) => (
-  <Field label={label} error={error} style={style}>
-    <Input
-      label={label}
-      aria-invalid={Boolean(error)}
-      style={[error && shared.invalid, props.multiline && styles.lines]}
-      {...props}
-    />
-  </Field>
-);
+export function TextField({ label, error, style, ...props }) {
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Field label={label} error={error} isFocused={isFocused} style={style}>
+      <Input
+        label={label}
+        aria-invalid={Boolean(error)}
+        style={[error && shared.invalid, props.multiline && styles.lines]}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        {...props}
+      />
+    </Field>
+  );
+}
 
 export function NoteField({ form, testID }) {
   const { t } = useWords();

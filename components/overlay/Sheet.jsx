@@ -1,6 +1,6 @@
 // The bottom sheet that holds every form and dialog. Its body scrolls; its footer stays in view,
 // above the keyboard.
-import { createContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,25 +14,16 @@ import { focusOn } from './focusOn';
 import { Layer } from './Layer';
 import { SlideUp } from './SlideUp';
 import { TapShield } from './TapShield';
+import { RevealContext, useReveal } from './useReveal';
 
 const PADDING = 24;
-
-/** `reveal(view)` scrolls a view in the sheet's body into sight. */
-export const RevealContext = createContext(() => {});
 
 /** A `tall` sheet keeps its height, so that its controls stay put while its content changes. */
 export function Sheet({ title, onClose, tall, summary, footer, children }) {
   const { t } = useWords();
   const insets = useSafeAreaInsets();
   const heading = useRef(null);
-  const scroller = useRef(null);
-  const body = useRef(null);
-  const [reveal] = useState(
-    () => (view) =>
-      view.measureLayout(body.current, (x, y) =>
-        scroller.current?.scrollTo({ y: Math.max(0, y - 8), animated: false }),
-      ),
-  );
+  const { scroller, body, field, onScroll, onLayout } = useReveal();
   useEffect(() => {
     Keyboard.dismiss();
     focusOn(heading.current);
@@ -60,12 +51,16 @@ export function Sheet({ title, onClose, tall, summary, footer, children }) {
           </View>
           <ScrollView
             ref={scroller}
+            testID="sheet-body"
+            onScroll={onScroll}
+            scrollEventThrottle={16}
+            onLayout={onLayout}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={!tall && styles.fitted}
           >
             <View ref={body} collapsable={false} style={styles.body}>
-              <RevealContext value={reveal}>{children}</RevealContext>
+              <RevealContext value={field}>{children}</RevealContext>
             </View>
           </ScrollView>
           {summary && (

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '@/constants/styles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { needsRepricing } from '@/ledger/flags';
@@ -18,6 +19,7 @@ export function SelectionBar({ review }) {
   const book = useBook();
   const actions = useSelectionActions(review);
   const { paid, unpaid, all } = totalsOf(review.ticked);
+  useAnnouncement(`${format.money(all.cents)}, ${format.tally(all)}`);
   const isMixed = paid.count > 0 && unpaid.count > 0;
 
   const markButton = (status, { count, cents }, kind) => (

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { amountFor, plainDecimal, readRate } from '@/ledger/money';
 import { attempt } from '@/ledger/refusal';

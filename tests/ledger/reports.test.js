@@ -1,5 +1,5 @@
 // Summaries and the CSV export.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse } from 'csv-parse/sync';
 
 import { entriesToExport, toCsv } from '@/ledger/csv';

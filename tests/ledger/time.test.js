@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addDays, checkLoggableDay, dayOf, periodAround } from '@/ledger/days';
 import { draftEntry } from '@/ledger/drafts';

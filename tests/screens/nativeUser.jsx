@@ -9,8 +9,7 @@ import { randomUUID } from 'node:crypto';
 import { AppState, Platform } from 'react-native';
 
 import { App } from '@/app/App';
-import { dayOf } from '@/ledger/days';
-import { timeOf } from '@/ledger/shifts';
+
 import { createBilling } from '@/services/billing';
 import { deviceRegion } from '@/services/region';
 import { createJournal } from '@/services/storage/journal';
@@ -82,6 +81,9 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
   async function fire(node, ...event) {
     fireEvent(await node, ...event);
     await settle();
+    // A browser shows a string outside Text, and a phone does not.
+    const holdsString = ({ type, children }) => type === 'View' && children.some((child) => typeof child === 'string');
+    expect(view.root.findAll(holdsString).map(textOf)).toEqual([]);
   }
 
   async function withPicker(id, use, close) {
@@ -107,14 +109,22 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
     pick: (id, value) =>
       withPicker(
         id,
-        ({ mode, onValueChange }) =>
-          onValueChange({}, new Date(mode === 'date' ? `${value}T12:00` : `2020-01-15T${value}`)),
+        ({ mode, timeZoneName, onValueChange }) =>
+          onValueChange(
+            {},
+            new Date(
+              mode === 'date'
+                ? `${value}T12:00`
+                : `2020-01-15T${value}${timeZoneName === 'UTC' ? 'Z' : ''}`,
+            ),
+          ),
         'confirm',
       ),
     picked: (id, expected) =>
       withPicker(
         id,
-        ({ mode, value }) => expect((mode === 'date' ? dayOf : timeOf)(value)).toBe(expected),
+        ({ value, timeZoneName }) =>
+          expect(value.toLocaleString('sv-SE', { timeZone: timeZoneName })).toContain(expected),
         'cancel',
       ),
     holds: async (id, value) => expect((await find(id)).props.value).toBe(value),

@@ -5,12 +5,12 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { impactAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, ScrollView, View } from 'react-native';
 
 import { createClosedBilling } from '@/services/billing/closedBilling';
 import { reportCrash } from '@/services/crashReports';
 
-import { saveEntry } from '../flows/steps';
+import { confirmPaid, saveEntry, selectAll } from '../flows/steps';
 import { entry, person, PRO } from '../support/household';
 import { inZone } from '../support/zone';
 import { openApp, settle } from './nativeUser';
@@ -128,6 +128,29 @@ test('Back closes a dialog, then a sheet, then selection, then the page', async 
   await user.sees('log-time');
   await back();
   await user.sees('card-log-time');
+});
+
+test('when the keyboard shrinks a sheet, the field being typed in is scrolled above it', async () => {
+  const user = await openApp({ records });
+  await user.tap('card-log-time');
+  const body = await user.find('sheet-body');
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementation((parent, report) => report(0, 400, 300, 90));
+  fireEvent(await user.find('entry-note'), 'focus');
+  fireEvent(body, 'layout', { nativeEvent: { layout: { height: 150 } } });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 348, animated: false });
+});
+
+test('a screen reader hears the total as it changes, and the result', async () => {
+  const user = await openApp({ records });
+  await user.tap('person-row');
+  await selectAll(user);
+  await confirmPaid(user);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat().slice(-2)).toEqual([
+    '$75.00, 1 entry · 3 h',
+    'Marked 1 entry paid: $75.00',
+  ]);
 });
 
 test('exports do not pile up', async () => {
