@@ -5,7 +5,16 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 // A folder may import only from those after it.
-const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'ledger', 'constants'];
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'locales',
+  'ledger',
+  'constants',
+];
 
 // These pass in Jest and Chromium, and crash on a phone.
 const message = 'Hermes, the engine on phones, lacks this.';

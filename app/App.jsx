@@ -1,4 +1,4 @@
-// The root: waits for the records and the fonts, then shows the app.
+// The root: shows the app once its fonts and records are in.
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
@@ -21,24 +21,24 @@ import { StorageTrouble } from './root/StorageTrouble';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Poppins_700Bold, ...Ionicons.font };
 
-function OpenApp() {
-  useBackgroundWork();
+function Launch() {
+  const status = useLedger((state) => state.status);
+  const words = useWordsValue();
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const canDraw = areFontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (canDraw && status !== 'opening') hideSplash();
+  }, [canDraw, status]);
+  useBackgroundWork(status === 'ready');
+
+  if (!canDraw) return null;
+  if (status === 'failed' || status === 'waiting') return <StorageTrouble />;
+  // The navigators mount while the records are still being read, which is time otherwise idle.
   return (
-    <WordsContext value={useWordsValue()}>
+    <WordsContext value={words}>
       <Navigation />
     </WordsContext>
   );
-}
-
-function Launch() {
-  const status = useLedger((state) => state.status);
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const canShow = status !== 'opening' && (areFontsLoaded || fontError !== null);
-  useEffect(() => {
-    if (canShow) hideSplash();
-  }, [canShow]);
-  if (!canShow) return null;
-  return status === 'ready' ? <OpenApp /> : <StorageTrouble />;
 }
 
 export const App = ({ stores }) => (

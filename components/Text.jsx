@@ -4,11 +4,11 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { palette } from '@/constants/palette';
 import { fonts, LARGEST_TEXT } from '@/constants/styles';
 
-export function Text({ kind = 'body', color = palette.text, style, ...props }) {
+export function Text({ kind = 'body', color, style, ...props }) {
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT / styles[kind].fontSize}
-      style={[styles[kind], styles.text, { color }, style]}
+      style={[styles[kind], styles.text, color && { color }, style]}
       {...props}
     />
   );
@@ -20,7 +20,7 @@ export const Heading = (props) => <Text kind="title" role="heading" {...props} /
 
 const figures = ['tabular-nums'];
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, minWidth: 0 },
+  text: { flexShrink: 1, minWidth: 0, color: palette.text },
   title: { fontFamily: fonts.title, fontSize: 22 },
   total: { fontFamily: fonts.strong, fontSize: 32, fontVariant: figures },
   amount: { fontFamily: fonts.strong, fontSize: 16, fontVariant: figures },

@@ -3,9 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 
 import { shared } from '@/constants/styles';
 
+import { notePressed } from './overlay/sheetFocus';
 import { Pressable } from './Pressable';
 
 export function Touchable({ onPress, role = 'button', disabled, style, ...props }) {
+  const view = useRef(null);
   const isLocked = useRef(false);
   const [running, setRunning] = useState(null);
 
@@ -19,6 +21,7 @@ export function Touchable({ onPress, role = 'button', disabled, style, ...props 
 
   function press() {
     if (isLocked.current) return;
+    notePressed(view.current);
     const result = onPress();
     if (typeof result?.then !== 'function') return;
     isLocked.current = true;
@@ -27,6 +30,7 @@ export function Touchable({ onPress, role = 'button', disabled, style, ...props 
 
   return (
     <Pressable
+      ref={view}
       role={role}
       onPress={press}
       // Always given: Android re-enables a view only when told to.

@@ -7,10 +7,11 @@ import { useStores } from './useStores';
 
 const TICK_MS = 20_000;
 
-export function useBackgroundWork() {
+export function useBackgroundWork(isOpen) {
   const { ledger, pro, sync } = useStores();
 
   useEffect(() => {
+    if (!isOpen) return undefined;
     function catchUp() {
       ledger.tick();
       pro.refresh();
@@ -28,5 +29,5 @@ export function useBackgroundWork() {
       clearInterval(ticker);
       subscriptions.forEach((subscription) => subscription.remove());
     };
-  }, [ledger, pro, sync]);
+  }, [isOpen, ledger, pro, sync]);
 }

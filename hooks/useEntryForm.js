@@ -10,14 +10,14 @@ import { attempt } from '@/ledger/refusal';
 import { DAY_MINUTES, minutesWorked } from '@/ledger/shifts';
 
 import { useSheetForm } from './useSheetForm';
-import { useBook, useToday } from './useStores';
+import { useHeldBook, useToday } from './useStores';
 
 /** With several days ticked, the first one ticked speaks for them all. */
 const leadingDay = ({ several, dates, date }) => (several && dates[0]) || date;
 
 /** `original` is the entry being edited. A new one starts from `preset`: `{ personId, date, shift }`. */
 export function useEntryForm(original, preset) {
-  const book = useBook();
+  const { book, holdingBook } = useHeldBook();
   const today = useToday();
   const [followsHabit, setFollowsHabit] = useState(!original && !preset.shift);
   const [defaultValues] = useState(() => {
@@ -58,6 +58,8 @@ export function useEntryForm(original, preset) {
 
   return {
     ...form,
+    book,
+    holdingBook,
     drafts,
     length,
     hint: refusals.date ?? refusals.end,

@@ -9,7 +9,6 @@ import { totalsOf } from '@/ledger/totals';
 
 import { useAsk } from './useAsk';
 import { useChange } from './useChange';
-import { useBook } from './useStores';
 import { useWords } from './useWords';
 
 export function useEntrySaving(form, original) {
@@ -17,11 +16,11 @@ export function useEntrySaving(form, original) {
   const { t, format } = useWords();
   const ask = useAsk();
   const change = useChange();
-  const book = useBook();
+  const { book } = form;
   const wasPaid = original?.status === 'paid';
 
   async function finish(plan, noticeKey) {
-    await change(plan, (entries) => {
+    function describe(entries) {
       const { count, minutes, cents } = totalsOf(entries).all;
       const { name } = personIn(book, entries[0].personId);
       return t(noticeKey, {
@@ -30,7 +29,8 @@ export function useEntrySaving(form, original) {
         length: format.length(minutes),
         amount: format.money(cents),
       });
-    });
+    }
+    await form.holdingBook(() => change(plan, describe));
     if (navigation.isFocused()) navigation.goBack();
   }
 

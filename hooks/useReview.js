@@ -1,12 +1,11 @@
 // The rows of a review list, and which of them are ticked.
-import { useIsFocused } from '@react-navigation/native';
+
 import { useCallback, useMemo, useState } from 'react';
 
 import { canChangePerson } from '@/ledger/access';
 import { entryIn, newestEntries } from '@/ledger/book';
 import { entryFilter, withWeekHeaders } from '@/ledger/review';
 
-import { useBackButton } from './useBackButton';
 import { useBook, useIsPro, useToday, useWeekStart } from './useStores';
 
 // Rows are prepared as the list nears them, so that ten years open as quickly as one.
@@ -68,8 +67,6 @@ export function useReview({ personId, status, query, ticksDue }) {
     setTicks(ids);
     setSkipped(0);
   }
-  const stop = () => select(null);
-  useBackButton(stop, useIsFocused() && ticks !== null);
 
   return {
     rows,
@@ -81,7 +78,7 @@ export function useReview({ personId, status, query, ticksDue }) {
     skipped,
     canTick,
     toggle,
-    stop,
+    stop: () => select(null),
     start: () => select(new Set()),
     tickableIn: (week) =>
       week.entries.filter(

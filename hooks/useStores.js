@@ -1,5 +1,5 @@
 // Hooks that read the app's state.
-import { createContext, use } from 'react';
+import { createContext, use, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { canChangePerson } from '@/ledger/access';
@@ -14,6 +14,23 @@ export const useLedger = (select) => useStore(useStores().ledger.state, select);
 export const useSyncState = () => useStore(useStores().sync.state);
 
 export const useBook = () => useLedger((state) => state.book);
+
+/**
+ * The book, for a form that closes once it has saved. Through `holdingBook(save)` the form never
+ * sees its own change, which it would redraw for and then warn of as a duplicate.
+ */
+export function useHeldBook() {
+  const held = useRef(null);
+  const book = useLedger((state) => held.current ?? state.book);
+  function holdingBook(save) {
+    held.current = book;
+    return save().catch((error) => {
+      held.current = null;
+      throw error;
+    });
+  }
+  return { book, holdingBook };
+}
 
 export const usePeople = () => useLedger((state) => state.book.people);
 
@@ -33,5 +50,5 @@ export function useWeekStart() {
 
 export function useCurrency() {
   const { region } = useStores();
-  return useLedger((state) => state.book.currency ?? region.currency);
+  return useLedger((state) => state.book?.currency ?? region.currency);
 }

@@ -17,7 +17,7 @@ export function useWordsValue() {
   const { t } = useTranslation();
   const { region } = useStores();
   const currency = useCurrency();
-  const thisYear = useLedger((state) => state.today.slice(0, 4));
+  const thisYear = useLedger((state) => state.today?.slice(0, 4));
 
   return useMemo(() => {
     const format = createFormats({ region, currency, thisYear, t });

@@ -16,7 +16,7 @@ const DAY_STYLES = {
   year: { year: 'numeric' },
 };
 
-// Building an Intl formatter is slow, so each is built once and only when first needed.
+// Building an Intl formatter is slow, and rows repeat the same few days, times and lengths.
 function cached(make) {
   const made = new Map();
   return (key) => {
@@ -44,20 +44,20 @@ export function createFormats({ region, currency, thisYear, t }) {
 
   const money = (cents) => numbers('money').format(cents / 100);
   const figure = (cents) => numbers('figure').format(cents / 100);
-  const day = (value) => dayAs(inThisYear(value) ? 'day' : 'dayWithYear', value);
+  const day = cached((value) => dayAs(inThisYear(value) ? 'day' : 'dayWithYear', value));
 
-  function length(total) {
+  const length = cached((total) => {
     const [hours, minutes] = [Math.floor(total / 60), total % 60];
     const key = minutes === 0 ? 'hours' : hours === 0 ? 'minutes' : 'both';
     return t(`length.${key}`, { hours: numbers('count').format(hours), minutes });
-  }
+  });
 
-  function time(value, { short } = {}) {
+  function clockText(value, digits) {
     if (region.uses24hourClock) return value;
     const hour = Number(value.slice(0, 2));
-    const clock = `${hour % 12 || 12}${short ? '' : value.slice(2)}`;
-    return t(hour < 12 ? 'time.am' : 'time.pm', { clock });
+    return t(hour < 12 ? 'time.am' : 'time.pm', { clock: `${hour % 12 || 12}${digits}` });
   }
+  const time = cached((value) => clockText(value, value.slice(2)));
 
   function times(shift) {
     const start = time(shift.startTime);
@@ -79,6 +79,8 @@ export function createFormats({ region, currency, thisYear, t }) {
     money,
     length,
     time,
+    /** A whole hour, as short as the clock allows. */
+    hour: (value) => clockText(value, ''),
     times,
     day,
     dayAs,

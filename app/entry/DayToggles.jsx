@@ -8,7 +8,7 @@ import { Hint, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette } from '@/constants/palette';
 import { shared, TARGET_SIZE } from '@/constants/styles';
-import { useBook, useToday } from '@/hooks/useStores';
+import { useToday } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { entriesBetween } from '@/ledger/book';
 import { addDays, daysFrom, lastLoggableDay } from '@/ledger/days';
@@ -36,7 +36,7 @@ function DayToggle({ day, isTicked, isLogged, onPress }) {
 
 export function DayToggles({ form }) {
   const { t, format } = useWords();
-  const book = useBook();
+  const { book } = form;
   const today = useToday();
   const [last, setLast] = useState(today);
   const first = addDays(last, -6);

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { shared } from '@/constants/styles';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useEntrySaving } from '@/hooks/useEntrySaving';
-import { useBook, useIsPro } from '@/hooks/useStores';
+import { useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { canChangePerson } from '@/ledger/access';
 
@@ -18,10 +18,10 @@ import { Working } from './Working';
 
 export function EntryForm({ original, preset }) {
   const { t } = useWords();
-  const book = useBook();
   const isPro = useIsPro();
   const form = useEntryForm(original, preset);
   const { save, remove } = useEntrySaving(form, original);
+  const { book } = form;
   const people = book.people.filter(
     ({ id, archived }) =>
       id === original?.personId || (!archived && canChangePerson(book, isPro, id)),

@@ -6,7 +6,6 @@ import { Field } from '@/components/fields/Field';
 import { PickerInput } from '@/components/fields/PickerInput';
 import { TextField } from '@/components/fields/TextField';
 import { shared } from '@/constants/styles';
-import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { commonLengths } from '@/ledger/habits';
 
@@ -15,7 +14,7 @@ const NUDGES = { shorter: -15, longer: 15 };
 
 export function ShiftFields({ form }) {
   const { t, format } = useWords();
-  const book = useBook();
+  const { book } = form;
   const { values, errors } = form;
 
   const timeField = (name) => (

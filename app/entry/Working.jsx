@@ -6,7 +6,6 @@ import { Hint, Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { addDays } from '@/ledger/days';
 import { clashesOf } from '@/ledger/flags';
@@ -48,7 +47,7 @@ function remarksOn(drafts, book, { t, format }) {
 export function Working({ form, original }) {
   const words = useWords();
   const { t, format, explain } = words;
-  const book = useBook();
+  const { book } = form;
   const { drafts, hint, values } = form;
 
   const sum = sumLines(drafts, words).join('\n');

@@ -2,23 +2,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 
 import { DialogHost } from '@/components/overlay/DialogHost';
 import { palette } from '@/constants/palette';
 
 import { PeopleScreen } from '../people/PeopleScreen';
+import { Prefetch } from './Prefetch';
 import { SCENE_LAYOUTS } from './sceneLayouts';
-import {
-  Entries,
-  PersonDetail,
-  prefetchEverydayScreens,
-  Settings,
-  SHEETS,
-  Summaries,
-  Timeline,
-} from './screens';
+import { Entries, PersonDetail, Settings, SHEETS, Summaries, Timeline } from './screens';
 import { TabBar } from './TabBar';
+import { WhenOpen } from './WhenOpen';
 
 const Root = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -33,14 +26,24 @@ const SHEET_OPTIONS = {
   animationDuration: 150,
 };
 const APP_TITLE = { enabled: false };
-const PREFETCH_DELAY_MS = 100;
 
 const withDialogs = ({ children }) => <DialogHost>{children}</DialogHost>;
-const tabBar = (props) => <TabBar {...props} />;
+const tabBar = (props) => (
+  <WhenOpen>
+    <TabBar {...props} />
+  </WhenOpen>
+);
+
+const FirstPage = (props) => (
+  <WhenOpen>
+    <PeopleScreen {...props} />
+    <Prefetch />
+  </WhenOpen>
+);
 
 const PeopleStack = () => (
   <Stack.Navigator screenOptions={NO_HEADER} {...SCENE_LAYOUTS}>
-    <Stack.Screen name="People" component={PeopleScreen} />
+    <Stack.Screen name="People" component={FirstPage} />
     <Stack.Screen name="PersonDetail" component={PersonDetail} />
     <Stack.Screen name="Timeline" component={Timeline} />
   </Stack.Navigator>
@@ -56,11 +59,6 @@ const Tabs = () => (
 );
 
 export function Navigation() {
-  useEffect(() => {
-    const timer = setTimeout(prefetchEverydayScreens, PREFETCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <NavigationContainer theme={THEME} documentTitle={APP_TITLE}>
       <Root.Navigator screenOptions={NO_HEADER} screenLayout={withDialogs}>

@@ -14,10 +14,3 @@ export const SHEETS = {
   Export: lazyScreen(() => import('../summaries/ExportSheet')),
   Currency: lazyScreen(() => import('../settings/CurrencySheet')),
 };
-
-export async function prefetchEverydayScreens() {
-  for (const screen of [SHEETS.Entry, PersonDetail, Entries, SHEETS.PersonForm]) {
-    // A failure shows when the screen is opened.
-    await screen.prefetch().catch(() => {});
-  }
-}

@@ -27,7 +27,7 @@ export const HourLines = memo(function HourLines() {
           fontFamily={fonts.regular}
           fill={palette.secondary}
         >
-          {format.time(timeAt(minute), { short: true })}
+          {format.hour(timeAt(minute))}
         </Text>
       </G>
     );

@@ -1,6 +1,6 @@
 // The bottom sheet that holds every form and dialog. Its body scrolls; its footer stays in view,
 // above the keyboard.
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,8 +10,9 @@ import { useWords } from '@/hooks/useWords';
 
 import { IconButton } from '../Button';
 import { Heading } from '../Text';
-import { focusOn } from './focusOn';
+
 import { Layer } from './Layer';
+import { useSheetFocus } from './sheetFocus';
 import { SlideUp } from './SlideUp';
 import { TapShield } from './TapShield';
 import { RevealContext, useReveal } from './useReveal';
@@ -22,12 +23,9 @@ const PADDING = 24;
 export function Sheet({ title, onClose, tall, summary, footer, children }) {
   const { t } = useWords();
   const insets = useSafeAreaInsets();
-  const heading = useRef(null);
+  const heading = useSheetFocus();
   const { scroller, body, field, onScroll, onLayout } = useReveal();
-  useEffect(() => {
-    Keyboard.dismiss();
-    focusOn(heading.current);
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Layer label={title} onClose={onClose}>

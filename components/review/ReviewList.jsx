@@ -16,6 +16,8 @@ const keyOf = (row) => row.id;
 const typeOf = (row) => (row.entries ? 'week' : 'entry');
 // FlashList would hold the old top row in place, and so hide a new entry above it.
 const KEEP_OFFSET = { disabled: true };
+// A screenful in one pass: each pass costs a layout.
+const FIRST_DRAW = { initialDrawBatchSize: 7 };
 
 /** `review` is from `useReview`. `bar` is shown at the foot when not selecting. */
 export function ReviewList({ review, header, emptyText, bar }) {
@@ -64,6 +66,7 @@ export function ReviewList({ review, header, emptyText, bar }) {
         onEndReached={review.showMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={KEEP_OFFSET}
+        overrideProps={FIRST_DRAW}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -1,8 +1,11 @@
 // The count, hours and total of the ticked entries, with what can be done to them.
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { needsRepricing } from '@/ledger/flags';
@@ -18,6 +21,9 @@ export function SelectionBar({ review }) {
   const { t, format } = useWords();
   const book = useBook();
   const actions = useSelectionActions(review);
+  useBackButton(review.stop, useIsFocused());
+  // The search box's keyboard would cover this bar.
+  useEffect(() => Keyboard.dismiss(), []);
   const { paid, unpaid, all } = totalsOf(review.ticked);
   useAnnouncement(`${format.money(all.cents)}, ${format.tally(all)}`);
   const isMixed = paid.count > 0 && unpaid.count > 0;

@@ -1,6 +1,6 @@
 // Every screen is checked with axe, and for clipping at the limits of size. Screenshots are kept in
 // test-results, to be looked at.
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { EXTREME, ORDINARY, tour } from './tour';

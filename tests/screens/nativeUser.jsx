@@ -82,7 +82,8 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
     fireEvent(await node, ...event);
     await settle();
     // A browser shows a string outside Text, and a phone does not.
-    const holdsString = ({ type, children }) => type === 'View' && children.some((child) => typeof child === 'string');
+    const holdsString = ({ type, children }) =>
+      type === 'View' && children.some((child) => typeof child === 'string');
     expect(view.root.findAll(holdsString).map(textOf)).toEqual([]);
   }
 

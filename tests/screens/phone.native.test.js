@@ -16,6 +16,7 @@ import { inZone } from '../support/zone';
 import { openApp, settle } from './nativeUser';
 
 inZone('America/New_York');
+beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
 const ana = person('Ana');
@@ -151,6 +152,26 @@ test('a screen reader hears the total as it changes, and the result', async () =
     '$75.00, 1 entry · 3 h',
     'Marked 1 entry paid: $75.00',
   ]);
+});
+
+test('a saved shift is never announced as overlapping itself', async () => {
+  const user = await openApp({ records });
+  await user.tap('card-log-time');
+  await saveEntry(user);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
+    'Records are on this device only.',
+    'Logged 3 h for Ana: $75.00',
+  ]);
+});
+
+test('a screen reader is taken into a sheet, and back to its button', async () => {
+  const user = await openApp({ records });
+  await user.tap('card-log-time');
+  await user.tap('close');
+  const focused = AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(
+    ([{ props }]) => props.testID ?? props.children,
+  );
+  expect(focused).toEqual(['Log time', 'card-log-time']);
 });
 
 test('exports do not pile up', async () => {

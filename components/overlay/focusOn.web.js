@@ -1,2 +1,0 @@
-// The browser's Layer moves the focus itself.
-export const focusOn = () => {};
