@@ -1,6 +1,6 @@
 // Hooks that act: save a change, say what happened, and offer to undo it.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { undoChange } from '@/ledger/changes';
 import { feelSaved } from '@/services/haptics';
@@ -14,6 +14,11 @@ let noticeCount = 0;
 export function useNotify() {
   const { notice } = useStores();
   return (text, undo) => notice.setState({ text, undo, key: ++noticeCount }, true);
+}
+
+export function useDismissNotice() {
+  const { notice } = useStores();
+  return useCallback(() => notice.setState(null, true), [notice]);
 }
 
 /** Wraps an action that has no form to show its failure in. */

@@ -1,6 +1,6 @@
 // The foot of the app: the latest notice, and the four tabs.
 import { StatusBar } from 'expo-status-bar';
-import { useCallback } from 'react';
+
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,7 @@ import { TapShield } from '@/components/overlay/TapShield';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette } from '@/constants/palette';
+import { useDismissNotice } from '@/hooks/useChange';
 import { useStores } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
@@ -48,9 +49,8 @@ function Tab({ route, isCurrent, navigation }) {
 }
 
 export function TabBar({ state, navigation, insets }) {
-  const stores = useStores();
-  const notice = useStore(stores.notice);
-  const dismiss = useCallback(() => stores.notice.setState(null, true), [stores]);
+  const notice = useStore(useStores().notice);
+  const dismiss = useDismissNotice();
   return (
     <View>
       {state.routes[state.index].name === 'Settings' && <StatusBar style="light" />}

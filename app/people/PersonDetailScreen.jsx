@@ -28,32 +28,24 @@ const Stat = ({ label, value, testID }) => (
   </View>
 );
 
-function Balance({ person, totals: { unpaid, paid, all } }) {
+function Stats({ person, totals: { paid, all } }) {
   const { t, format } = useWords();
   return (
-    <>
-      <TotalCard
-        label={t('person.owed', { name: person.name })}
-        amount={format.money(unpaid.cents)}
-        detail={t('people.unpaidHours', { length: format.length(unpaid.minutes) })}
-        testID="unpaid-amount"
+    <View style={[styles.stats, { backgroundColor: colorOfPerson(person) }]}>
+      <Stat label={t('status.paid')} value={format.money(paid.cents)} testID="paid-amount" />
+      <Stat
+        label={t('person.totalHours')}
+        value={format.length(all.minutes)}
+        testID="total-hours"
       />
-      <View style={[styles.stats, { backgroundColor: colorOfPerson(person) }]}>
-        <Stat label={t('status.paid')} value={format.money(paid.cents)} testID="paid-amount" />
-        <Stat
-          label={t('person.totalHours')}
-          value={format.length(all.minutes)}
-          testID="total-hours"
-        />
-        <Stat label={t('person.rate')} value={format.rate(person.rateCents)} />
-      </View>
-    </>
+      <Stat label={t('person.rate')} value={format.rate(person.rateCents)} />
+    </View>
   );
 }
 
 export default function PersonDetailScreen({ navigation, route }) {
   const { personId, isPayday } = route.params;
-  const { t } = useWords();
+  const { t, format } = useWords();
   const person = usePerson(personId);
   const totals = useBook().totals[personId];
   const canChange = useCanChange(personId);
@@ -62,6 +54,8 @@ export default function PersonDetailScreen({ navigation, route }) {
   if (!person) return <PersonGone />;
 
   const open = (screen) => () => navigation.navigate(screen, { personId });
+  // On payday the room goes to the entries being paid.
+  const isPaying = isPayday && review.ticks !== null;
   const canSelect = canChange && !review.ticks && review.rows.length > 0;
 
   return (
@@ -85,7 +79,13 @@ export default function PersonDetailScreen({ navigation, route }) {
         emptyText={t(`review.empty.${totals.all.count === 0 ? 'person' : status}`)}
         header={
           <>
-            <Balance person={person} totals={totals} />
+            <TotalCard
+              label={t('person.owed', { name: person.name })}
+              amount={format.money(totals.unpaid.cents)}
+              detail={t('people.unpaidHours', { length: format.length(totals.unpaid.minutes) })}
+              testID="unpaid-amount"
+            />
+            {!isPaying && <Stats person={person} totals={totals} />}
             {!canChange && <ReadOnlyBanner />}
             {person.archived && <Hint>{t('refusal.archived')}</Hint>}
             {person.note !== '' && <Hint>{person.note}</Hint>}

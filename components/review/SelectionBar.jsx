@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useDismissNotice } from '@/hooks/useChange';
 import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { needsRepricing } from '@/ledger/flags';
@@ -22,8 +23,12 @@ export function SelectionBar({ review }) {
   const book = useBook();
   const actions = useSelectionActions(review);
   useBackButton(review.stop, useIsFocused());
-  // The search box's keyboard would cover this bar.
-  useEffect(() => Keyboard.dismiss(), []);
+  const dismissNotice = useDismissNotice();
+  useEffect(() => {
+    // The search box's keyboard would cover this bar, and an older Undo would seem to belong to it.
+    Keyboard.dismiss();
+    dismissNotice();
+  }, [dismissNotice]);
   const { paid, unpaid, all } = totalsOf(review.ticked);
   useAnnouncement(`${format.money(all.cents)}, ${format.tally(all)}`);
   const isMixed = paid.count > 0 && unpaid.count > 0;

@@ -120,7 +120,7 @@ test('an entry that changes during the confirmation is shown again first', async
   await first.reads('confirm-total', '$75.00');
   await first.tap('confirm');
   await first.sees('changed');
-  await first.reads('paid-amount', '$0.00');
+  await first.reads('unpaid-amount', '$25.00');
   await first.reads('confirm-total', '$25.00');
   await first.tap('confirm');
   await first.reads('paid-amount', '$25.00');
