@@ -7,7 +7,7 @@ export const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 
 const oldestFirst = (a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
 
-export const newestFirst = (a, b) =>
+const newestFirst = (a, b) =>
   compare(b.date, a.date) || compare(b.startTime ?? '', a.startTime ?? '') || oldestFirst(b, a);
 
 /** The first index at which `isPast` holds, in a list where it holds from there on. */

@@ -1,15 +1,11 @@
 // Which entries a review list shows, and how they fall into weeks.
 import { entriesBetween } from './book';
+import { cached } from './cached';
 import { addDays, firstDayOfWeek } from './days';
 import { fold } from './text';
 
-const foldedNotes = new WeakMap();
-
-function foldedNote(entry) {
-  if (entry.note === '') return '';
-  if (!foldedNotes.has(entry)) foldedNotes.set(entry, fold(entry.note));
-  return foldedNotes.get(entry);
-}
+// Notes repeat, and a search reads them all at every keystroke.
+const foldedNote = cached(fold);
 
 /** A test for entries. Each word of `query` must be in the note or in the person's name. */
 export function entryFilter(people, { personId, status, query = '' }) {
@@ -20,7 +16,7 @@ export function entryFilter(people, { personId, status, query = '' }) {
   return (entry) =>
     (!personId || entry.personId === personId) &&
     (status === 'all' || entry.status === status) &&
-    Boolean(wordsLeft.get(entry.personId)?.every((word) => foldedNote(entry).includes(word)));
+    Boolean(wordsLeft.get(entry.personId)?.every((word) => foldedNote(entry.note).includes(word)));
 }
 
 /** `entries`, newest first, with `{ from, to, entries }` before each week's. */

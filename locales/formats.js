@@ -1,4 +1,5 @@
 // Amounts, lengths, days and times as the user's region writes them.
+import { cached } from '@/ledger/cached';
 import { plainDecimal } from '@/ledger/money';
 import { endsNextDay } from '@/ledger/shifts';
 
@@ -16,15 +17,7 @@ const DAY_STYLES = {
   year: { year: 'numeric' },
 };
 
-// Building an Intl formatter is slow, and rows repeat the same few days, times and lengths.
-function cached(make) {
-  const made = new Map();
-  return (key) => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key);
-  };
-}
-
+/** Much is cached: an Intl formatter is slow to build, and rows repeat days, times and lengths. */
 export function createFormats({ region, currency, thisYear, t }) {
   const numberStyles = {
     money: { style: 'currency', currency, ...TWO_DECIMALS },

@@ -1,7 +1,7 @@
 // What only a browser can show: keyboard and focus, real double clicks, tabs, storage and traffic.
 import { expect, test } from '@playwright/test';
 
-import { historyOf } from '../storage/fixtures';
+import { historyOf } from '../support/ledgerFixtures';
 import { entry, person } from '../support/household';
 import { openApp } from './browserUser';
 

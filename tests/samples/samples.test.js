@@ -3,7 +3,7 @@
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 import { createSyncCycle } from '@/store/syncCycle';
 
-import { launchLedger, plainContents } from '../storage/fixtures';
+import { launchLedger, plainContents } from '../support/ledgerFixtures';
 import { diskWith, emptyDisk } from '../support/fakeAsyncStorage';
 import device from './format-1/device.json';
 import expected from './format-1/expected.json';

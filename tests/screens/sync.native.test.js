@@ -9,7 +9,7 @@ import { editEntry, logShifts } from '@/ledger/changes';
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 
 import { confirmPaid, pickTimes, saveEntry } from '../flows/steps';
-import { shiftFor } from '../storage/fixtures';
+import { shiftFor } from '../support/ledgerFixtures';
 import { createAccount, createFakeCloud } from '../support/fakeCloud';
 import { entry, NOW, person, TODAY } from '../support/household';
 import { inZone } from '../support/zone';

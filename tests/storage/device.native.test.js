@@ -6,7 +6,7 @@ import withAsyncStorageSize from '@/plugins/withAsyncStorageSize';
 import { createDeviceJournal } from '@/services/storage';
 import { createDeviceSyncStore } from '@/services/sync';
 
-import { ANA } from './fixtures';
+import { ANA } from '../support/ledgerFixtures';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,7 +1,15 @@
 import { logShifts, markEntries } from '@/ledger/changes';
 
 import { copyDisk, diskWith, emptyDisk, pairsOn, storedPairs } from '../support/fakeAsyncStorage';
-import { ANA, entryOf, historyOf, launchLedger, plainContents, shiftFor, stubOf } from './fixtures';
+import {
+  ANA,
+  entryOf,
+  historyOf,
+  launchLedger,
+  plainContents,
+  shiftFor,
+  stubOf,
+} from '../support/ledgerFixtures';
 
 async function opened(disk, options) {
   const app = launchLedger(disk, options);

@@ -13,7 +13,7 @@ import {
   PRO,
   shiftFor,
   stubOf,
-} from './fixtures';
+} from '../support/ledgerFixtures';
 
 const BEA = { ...ANA, id: idOf(9000), name: 'Bea' };
 const GONE = { ...ANA, id: idOf(9001), deleted: true };

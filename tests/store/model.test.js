@@ -4,7 +4,7 @@ import * as changes from '@/ledger/changes';
 import { addDays } from '@/ledger/days';
 import { Refusal } from '@/ledger/refusal';
 
-import { createRandom, launchLedger, sortedRecords } from '../storage/fixtures';
+import { createRandom, launchLedger, sortedRecords } from '../support/ledgerFixtures';
 import { emptyDisk } from '../support/fakeAsyncStorage';
 import { NOW, PRO, shiftOf, TODAY } from '../support/household';
 

@@ -1,9 +1,9 @@
 import { createClosedBilling } from '@/services/billing/closedBilling';
 import { createPro } from '@/store/pro';
 
-import { DAY_MS } from '../storage/fixtures';
+import { DAY_MS } from '../support/ledgerFixtures';
 import { NOW, PRO } from '../support/household';
-import { openLedger } from './openLedger';
+import { openLedger } from '../support/openLedger';
 
 const MONTHLY = {
   entitlement: {

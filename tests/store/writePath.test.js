@@ -1,9 +1,9 @@
 // The rules hold on the write path, whatever a screen offers.
 import * as changes from '@/ledger/changes';
 
-import { shiftFor } from '../storage/fixtures';
+import { shiftFor } from '../support/ledgerFixtures';
 import { entry, PAID, person, PRO, TODAY } from '../support/household';
-import { openLedger } from './openLedger';
+import { openLedger } from '../support/openLedger';
 
 const [ana, ben, retired] = [person('Ana'), person('Ben'), person('Cleo', { archived: true })];
 const [owed, paid, bens] = [

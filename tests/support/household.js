@@ -4,7 +4,7 @@ import { amountFor } from '@/ledger/money';
 import { attempt } from '@/ledger/refusal';
 import { clockSpan } from '@/ledger/shifts';
 
-import { idOf } from '../storage/fixtures';
+import { idOf } from './ledgerFixtures';
 
 /** A Wednesday evening in New York. */
 export const NOW = Date.parse('2026-06-17T18:00:00-04:00');

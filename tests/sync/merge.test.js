@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { compareVersions, mergePulled } from '@/ledger/merge';
 import { stubsDue } from '@/ledger/purge';
 
-import { ANA, DAY_MS, entryOf, NOW, stampAt, stubOf } from '../storage/fixtures';
+import { ANA, DAY_MS, entryOf, NOW, stampAt, stubOf } from '../support/ledgerFixtures';
 
 const at = (offset, fields) => entryOf(1, { updatedAt: stampAt(NOW + offset), ...fields });
 const currency = (offset, value, chosen) => ({

@@ -14,7 +14,7 @@ import {
   shiftFor,
   stampAt,
   stubOf,
-} from '../storage/fixtures';
+} from '../support/ledgerFixtures';
 import { diskWith, pairsOn, storedPairs } from '../support/fakeAsyncStorage';
 import { createAccount, createFakeCloud } from '../support/fakeCloud';
 

@@ -2,7 +2,15 @@
 import { encodeFile, MAX_FILE_BYTES } from '@/services/sync/fileFormat';
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 
-import { ANA, entryOf, historyOf, NOW, sortedRecords, stampAt, stubOf } from '../storage/fixtures';
+import {
+  ANA,
+  entryOf,
+  historyOf,
+  NOW,
+  sortedRecords,
+  stampAt,
+  stubOf,
+} from '../support/ledgerFixtures';
 import { createFakeCloud } from '../support/fakeCloud';
 
 function inMemory() {

@@ -5,7 +5,7 @@ import assert from 'node:assert/strict';
 import { Refusal } from '@/ledger/refusal';
 import { createSyncCycle } from '@/store/syncCycle';
 
-import { DAY_MS, launchLedger, PRO, stampAt } from '../../storage/fixtures';
+import { DAY_MS, launchLedger, PRO, stampAt } from '../../support/ledgerFixtures';
 import { copyDisk, emptyDisk } from '../../support/fakeAsyncStorage';
 import { randomPlan } from './userActions';
 

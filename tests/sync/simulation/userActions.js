@@ -2,7 +2,7 @@
 import * as changes from '@/ledger/changes';
 import { kindOf } from '@/ledger/records';
 
-import { shiftFor } from '../../storage/fixtures';
+import { shiftFor } from '../../support/ledgerFixtures';
 
 /** A plan for `ledger.change`. The ledger may still refuse it. */
 export function randomPlan(random, book, lastChange) {

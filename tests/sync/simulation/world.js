@@ -1,7 +1,7 @@
 // One seeded history of three phones on a hostile iCloud, followed by calm and the final checks.
 import assert from 'node:assert/strict';
 
-import { createRandom, DAY_MS, NOW, sortedRecords, stubOf } from '../../storage/fixtures';
+import { createRandom, DAY_MS, NOW, sortedRecords, stubOf } from '../../support/ledgerFixtures';
 import { createAccount, createFakeCloud } from '../../support/fakeCloud';
 import { createPhone } from './phone';
 import { clashingPlan } from './userActions';

@@ -3,7 +3,7 @@ import { amountFor } from '@/ledger/money';
 import { createJournal } from '@/services/storage/journal';
 import { createLedgerStore } from '@/store/ledgerStore';
 
-import { launchStorage } from '../support/fakeAsyncStorage';
+import { launchStorage } from './fakeAsyncStorage';
 
 export const NOW = Date.parse('2026-06-15T12:00:00.000Z');
 export const DAY_MS = 86_400_000;
