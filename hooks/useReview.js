@@ -1,5 +1,4 @@
 // The rows of a review list, and which of them are ticked.
-
 import { useCallback, useMemo, useState } from 'react';
 
 import { canChangePerson } from '@/ledger/access';

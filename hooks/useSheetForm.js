@@ -13,11 +13,11 @@ export function useSheetForm({ defaultValues, refusalsOf }) {
   const { t, explain } = useWords();
   const [failure, setFailure] = useState(null);
 
+  const refused = (values) => Object.entries(refusalsOf(values)).filter(([, refusal]) => refusal);
   const form = useForm({
     defaultValues,
     resolver(values) {
-      const refused = Object.entries(refusalsOf(values)).filter(([, refusal]) => refusal);
-      const errors = refused.map(([name, refusal]) => [
+      const errors = refused(values).map(([name, refusal]) => [
         name,
         { type: refusal.code, message: explain(refusal) },
       ]);
@@ -41,7 +41,9 @@ export function useSheetForm({ defaultValues, refusalsOf }) {
     failure,
     isSubmitted,
     guarded,
-    submit: (save) => () => form.handleSubmit(guarded(save))(),
+    // Only a refused form goes through `handleSubmit`, which redraws every field twice.
+    submit: (save) => () =>
+      refused(values).length > 0 ? form.handleSubmit(guarded(save))() : guarded(save)(values),
 
     set(changes) {
       Object.entries(changes).forEach(([name, value]) =>

@@ -1,6 +1,7 @@
 // The foot of the app: the latest notice, and the four tabs.
 import { StatusBar } from 'expo-status-bar';
 
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -22,7 +23,7 @@ const TABS = {
   Settings: { id: 'settings', icon: 'settings' },
 };
 
-function Tab({ route, isCurrent, navigation }) {
+const Tab = memo(function Tab({ route, isCurrent, navigation }) {
   const { t } = useWords();
   const { id, icon } = TABS[route.name];
   const color = isCurrent ? palette.pay : palette.faint;
@@ -46,7 +47,7 @@ function Tab({ route, isCurrent, navigation }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }) {
   const notice = useStore(useStores().notice);
