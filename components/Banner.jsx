@@ -8,12 +8,12 @@ import { useWords } from '@/hooks/useWords';
 import { IconButton } from './Button';
 import { Message } from './Message';
 
-export function Banner({ text, onDismiss, testID, children }) {
+export function Banner({ kind = 'info', text, onDismiss, testID, children }) {
   const { t } = useWords();
   return (
     <View testID={testID} style={styles.banner}>
       <View style={styles.body}>
-        <Message kind="info" text={text} />
+        <Message kind={kind} text={text} />
         {children}
       </View>
       {onDismiss && (

@@ -16,7 +16,7 @@ export function Text({ kind = 'body', color, style, ...props }) {
 
 export const Hint = (props) => <Text kind="small" color={palette.secondary} {...props} />;
 
-export const Heading = (props) => <Text kind="title" role="heading" {...props} />;
+export const Heading = (props) => <Text kind="title" role="heading" aria-level={1} {...props} />;
 
 const figures = ['tabular-nums'];
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Heading, Text } from './Text';
 
 export const Welcome = ({ title, message, markSize, style, children }) => (
   <View style={[styles.welcome, style]}>
@@ -15,9 +15,7 @@ export const Welcome = ({ title, message, markSize, style, children }) => (
         <Icon name="checkmark-circle" size={markSize / 2} color={palette.pay} />
       </View>
     </View>
-    <Text kind="title" role="heading" style={shared.centred}>
-      {title}
-    </Text>
+    <Heading style={shared.centred}>{title}</Heading>
     <Text style={shared.centred}>{message}</Text>
     {children}
   </View>

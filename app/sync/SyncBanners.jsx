@@ -70,6 +70,7 @@ function UnpaidAgainBanner() {
   if (entries.length === 0) return null;
   return (
     <Banner
+      kind="warning"
       testID="unpaid-again"
       text={t('sync.unpaidAgain', { count: entries.length })}
       onDismiss={() => remember({ unpaidBySync: [] })}

@@ -104,6 +104,6 @@ export default function TimelineScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 8, paddingHorizontal: 4 },
-  untimed: { ...shared.row, paddingHorizontal: PAGE_PADDING - 4 },
+  controls: { gap: 8 },
+  untimed: { ...shared.row, paddingHorizontal: PAGE_PADDING },
 });

@@ -16,5 +16,11 @@ export const PickerInput = ({ mode, label, value, max, isInvalid, onChange, styl
   });
 
 const styles = StyleSheet.create({
-  input: { boxSizing: 'border-box', maxWidth: '100%', borderStyle: 'solid', paddingHorizontal: 8 },
+  input: {
+    boxSizing: 'border-box',
+    maxWidth: '100%',
+    borderStyle: 'solid',
+    paddingLeft: 10,
+    paddingRight: 4,
+  },
 });

@@ -6,21 +6,24 @@ import { expect } from '@playwright/test';
 import { storedPairs } from '../support/fakeAsyncStorage';
 import { NOW } from '../support/household';
 
-/** Fills the browser's storage as the app itself would have. */
-export async function seed(page, records, local) {
+/** Replaces what the browser has stored with `pairs` of key and value. */
+export async function store(page, pairs) {
   await page.goto('/metadata.json');
-  const pairs = await storedPairs(records, local);
+
   await page.evaluate(async (json) => {
     const request = indexedDB.open('nanny-hours');
     request.onupgradeneeded = () => request.result.createObjectStore('ledger');
     await new Promise((resolve) => (request.onsuccess = resolve));
     const transaction = request.result.transaction('ledger', 'readwrite');
-    const store = transaction.objectStore('ledger');
-    store.clear();
-    JSON.parse(json).forEach(([key, value]) => store.put(value, key));
+    const ledger = transaction.objectStore('ledger');
+    ledger.clear();
+    JSON.parse(json).forEach(([key, value]) => ledger.put(value, key));
     await new Promise((resolve) => (transaction.oncomplete = resolve));
   }, JSON.stringify(pairs));
 }
+
+/** Fills the browser's storage as the app itself would have. */
+export const seed = async (page, records, local) => store(page, await storedPairs(records, local));
 
 export async function openApp(page, { records = [], local, now = NOW } = {}) {
   if (records.length > 0 || local) await seed(page, records, local);

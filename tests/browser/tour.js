@@ -2,7 +2,7 @@
 import { addDays } from '@/ledger/days';
 
 import { entry, PAID, person, PRO, TODAY } from '../support/household';
-import { openApp } from './browserUser';
+import { openApp, store } from './browserUser';
 
 function householdOf(first, second) {
   const weekdays = ['2026-06-08', '2026-06-09', '2026-06-11', '2026-06-12'];
@@ -89,4 +89,17 @@ export async function tour(page, records, look) {
   user = await openApp(page, { records });
   await page.getByTestId('person-row').last().click();
   await stop('read-only', 'read-only');
+
+  const departed = person('Sitter', { deleted: true });
+  const unpaidBySync = records.filter(({ status }) => status === 'unpaid').map(({ id }) => id);
+  user = await openApp(page, {
+    records: [...records, departed, entry(departed, TODAY, 120)],
+    local: { ...PRO, unpaidBySync },
+  });
+  await stop('sync-notices', 'unpaid-again');
+  await stop('strays', 'confirm', 'review-strays');
+
+  await store(page, [['ledger/99/commit/1', '{}']]);
+  await page.goto('/');
+  await stop('storage-trouble', 'retry');
 }
