@@ -35,7 +35,6 @@ function Summary({ unit, from, to, onUnit, onDay }) {
   useAnnouncement(title);
   return (
     <>
-      {' '}
       <ChipGroup
         label={t('summaries.period')}
         options={UNITS.map((value) => ({

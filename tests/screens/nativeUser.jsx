@@ -35,6 +35,14 @@ function isInSight(node) {
   return !isCoveredPage && isInSight(node.parent);
 }
 
+/** Strings drawn outside Text, through any depth of components. A browser shows them; a phone does not. */
+function bareStrings(node, host) {
+  if (typeof node === 'string') return /Text|TSpan/.test(host) ? [] : [node];
+  return node.children.flatMap((child) =>
+    bareStrings(child, typeof node.type === 'string' ? node.type : host),
+  );
+}
+
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
 
 /** `fault` is `launchStorage`'s. The other options replace the device's services. */
@@ -81,10 +89,7 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
   async function fire(node, ...event) {
     fireEvent(await node, ...event);
     await settle();
-    // A browser shows a string outside Text, and a phone does not.
-    const holdsString = ({ type, children }) =>
-      type === 'View' && children.some((child) => typeof child === 'string');
-    expect(view.root.findAll(holdsString).map(textOf)).toEqual([]);
+    expect(bareStrings(view.root)).toEqual([]);
   }
 
   async function withPicker(id, use, close) {
