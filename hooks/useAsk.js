@@ -4,7 +4,8 @@ import { createContext, use } from 'react';
 export const AskContext = createContext(null);
 
 /**
- * `ask({ title, message, body, choices, cancelLabel })` resolves to the `value` of the choice
- * taken, or to undefined. The first of `choices`, each `{ label, value, kind }`, is the main one.
+ * `ask({ title, figures, message, body, choices, cancelLabel })` resolves to the `value` of the
+ * choice taken, or to undefined.
+ * The first of `choices`, each `{ label, value, kind }`, is the main one.
  */
 export const useAsk = () => use(AskContext);

@@ -1,6 +1,7 @@
 // What the free tier and Pro allow.
+import { DAY_MS } from './days';
 
-const TRUST_MS = 7 * 86_400_000;
+const TRUST_MS = 7 * DAY_MS;
 
 /** Whether a cached entitlement grants Pro. `expiresAt` is not read: it may have renewed since. */
 export const grantsPro = (entitlement, now) =>

@@ -6,7 +6,7 @@ import { Refusal } from './refusal';
 
 export const EARLIEST_DAY = '2000-01-01';
 const MAX_DAYS_AHEAD = 7;
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** The day that it is on this device at `moment`. */
 export const dayOf = (moment) => lightFormat(moment, 'yyyy-MM-dd');

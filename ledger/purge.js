@@ -1,7 +1,8 @@
 // After 30 days a deleted record is cut down to a stub, which only says that it was deleted and when.
+import { DAY_MS } from './days';
 import { isWellFormed, kindOf } from './records';
 
-const KEEP_MS = 30 * 86_400_000;
+const KEEP_MS = 30 * DAY_MS;
 
 export const isStub = (record) => kindOf(record) === 'stub';
 

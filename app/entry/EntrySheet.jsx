@@ -1,7 +1,7 @@
 // Opens an entry: as a form, or to be read when it is paid or its person is read-only.
 import { useState } from 'react';
 
-import { useBook, useCanChange } from '@/hooks/useStores';
+import { useCanChange, useStores } from '@/hooks/useStores';
 import { entryIn } from '@/ledger/book';
 
 import { EntryForm } from './EntryForm';
@@ -9,8 +9,9 @@ import { LockedEntry } from './LockedEntry';
 
 /** Its params are `{ entryId }`, or for a new entry `{ personId, date, shift }`. */
 export default function EntrySheet({ route: { params } }) {
-  const book = useBook();
-  const [original] = useState(() => entryIn(book, params.entryId));
+  const { ledger } = useStores();
+  // Read once: following the book from here would redraw the form for its own save.
+  const [original] = useState(() => entryIn(ledger.state.getState().book, params.entryId));
   const canChange = useCanChange(original?.personId);
   const [isLocked, setLocked] = useState(original && (original.status === 'paid' || !canChange));
 

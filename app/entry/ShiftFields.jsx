@@ -14,8 +14,7 @@ const NUDGES = { shorter: -15, longer: 15 };
 
 export function ShiftFields({ form }) {
   const { t, format } = useWords();
-  const { book } = form;
-  const { values, errors } = form;
+  const { book, values, errors } = form;
 
   const timeField = (name) => (
     <Field label={t(`entry.${name}`)} style={styles.half}>

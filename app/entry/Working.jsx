@@ -47,8 +47,7 @@ function remarksOn(drafts, book, { t, format }) {
 export function Working({ form, original }) {
   const words = useWords();
   const { t, format, explain } = words;
-  const { book } = form;
-  const { drafts, hint, values } = form;
+  const { book, drafts, hint, values } = form;
 
   const sum = sumLines(drafts, words).join('\n');
   useAnnouncement(sum);

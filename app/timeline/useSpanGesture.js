@@ -53,6 +53,12 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
       scheduleOnRN(tick, next);
     }
 
+    function moveTo(event) {
+      'worklet';
+      moved.set(event.absoluteY - origin.get().screenY);
+      follow(scrollY.get());
+    }
+
     const selecting = (pan) =>
       pan
         .enabled(isEnabled)
@@ -61,16 +67,8 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
           'worklet';
           origin.set({ y: event.y, screenY: event.absoluteY, scrollY: scrollY.get() });
         })
-        .onStart((event) => {
-          'worklet';
-          moved.set(event.absoluteY - origin.get().screenY);
-          follow(scrollY.get());
-        })
-        .onUpdate((event) => {
-          'worklet';
-          moved.set(event.absoluteY - origin.get().screenY);
-          follow(scrollY.get());
-        })
+        .onStart(moveTo)
+        .onUpdate(moveTo)
         .onEnd((event, isReleased) => {
           'worklet';
           const last = liveSpan.get();
