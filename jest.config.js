@@ -24,8 +24,6 @@ const project = (platform, testMatch) => ({
 // Code that is the same on every platform is tested once; `*.native.test` runs under both presets.
 module.exports = {
   testTimeout: 60_000,
-  // Screen suites leave hundreds of megabytes behind, so each gets a fresh worker.
-  workerIdleMemoryLimit: '150MB',
   projects: [
     project('ios', ['<rootDir>/tests/**/*.test.{js,jsx}']),
     project('android', ['<rootDir>/tests/**/*.native.test.{js,jsx}']),
