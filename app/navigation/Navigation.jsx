@@ -19,7 +19,7 @@ const Stack = createNativeStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 const NO_HEADER = { headerShown: false };
-const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
+
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'fade',
@@ -49,8 +49,9 @@ const PeopleStack = () => (
   </Stack.Navigator>
 );
 
+// No `freezeOnBlur`: it suspends hidden tabs, and React was seen to render without end with it on.
 const Tabs = () => (
-  <Tab.Navigator screenOptions={TAB_OPTIONS} {...SCENE_LAYOUTS} tabBar={tabBar}>
+  <Tab.Navigator screenOptions={NO_HEADER} {...SCENE_LAYOUTS} tabBar={tabBar}>
     <Tab.Screen name="PeopleTab" component={PeopleStack} />
     <Tab.Screen name="Entries" component={Entries} />
     <Tab.Screen name="Summaries" component={Summaries} />
