@@ -40,6 +40,31 @@ const ITERATOR_HELPER =
   '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
   ':not([callee.object.callee.object.name="Object"])';
 
+const DEVICE = {
+  group: [
+    'expo-*',
+    '!expo-font',
+    '!expo-splash-screen',
+    '!expo-status-bar',
+    '@bugsnag/*',
+    '@react-native-async-storage/*',
+    '@react-native-community/netinfo',
+    'react-native-cloud-storage',
+  ],
+  message: 'Only services/ reaches outside the app.',
+};
+const BARE_BUTTONS = {
+  name: 'react-native',
+  importNames: [
+    'Button',
+    'Pressable',
+    'TouchableHighlight',
+    'TouchableOpacity',
+    'TouchableWithoutFeedback',
+  ],
+  message: 'Use Touchable, which takes a double tap as one.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
   expo,
@@ -60,15 +85,27 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER, message }],
     },
   },
-  LAYERS.slice(1).map((layer, index) => ({
-    files: [`${layer}/**`],
+  {
+    files: LAYERS.map((layer) => `${layer}/**`),
     rules: {
-      'no-restricted-imports': [
+      'import/no-restricted-paths': [
         'error',
-        { patterns: LAYERS.slice(0, index + 1).map((above) => `@/${above}/*`) },
+        {
+          basePath: __dirname,
+          zones: LAYERS.slice(1).map((layer, index) => ({
+            target: layer,
+            from: LAYERS.slice(0, index + 1),
+            message: 'Imports point only down the layers.',
+          })),
+        },
       ],
     },
-  })),
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**`),
+    ignores: ['services/**', 'components/taps/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [BARE_BUTTONS], patterns: [DEVICE] }] },
+  },
   { ...i18next.configs['flat/recommended'], files: ['app/**/*.jsx', 'components/**/*.jsx'] },
   {
     files: ['tests/**', 'bench/**', 'plugins/**', 'scripts/**', '*.config.js'],

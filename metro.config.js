@@ -13,8 +13,8 @@ const filesIn = (folder) =>
 // A module is evaluated when first used, which keeps most of them out of start-up. These folders are
 // the exception: prefetching an everyday screen must evaluate its parts, or its first tap would.
 const PREFETCHED = [
-  'app/entry',
-  'app/entries',
+  'app/quickEntry',
+  'app/entryList',
   'components/fields',
   'components/review',
 

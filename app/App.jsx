@@ -10,6 +10,7 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/taps/TapShield';
 import { useBackgroundWork } from '@/hooks/useBackgroundWork';
 import { StoresContext, useLedger } from '@/hooks/useStores';
 import { useWordsValue, WordsContext } from '@/hooks/useWords';
@@ -49,6 +50,7 @@ export const App = ({ stores }) => (
         <CrashBoundary>
           <Launch />
         </CrashBoundary>
+        <TapShield />
       </SafeAreaProvider>
     </I18nextProvider>
   </StoresContext>

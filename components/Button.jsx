@@ -6,7 +6,7 @@ import { shared, TARGET_SIZE } from '@/constants/styles';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './taps/Touchable';
 
 const KINDS = {
   main: { backgroundColor: palette.action, color: palette.onColor },

@@ -6,7 +6,7 @@ import { shared, TARGET_SIZE } from '@/constants/styles';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './taps/Touchable';
 
 /** Without `chosen` it is a plain button in a chip's shape. */
 export function Chip({ label, chosen, style, ...props }) {

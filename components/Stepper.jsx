@@ -14,6 +14,7 @@ export function Stepper({ unit, onStep, isFirst, isLast, children }) {
       label={t(`step.${name}.${unit}`)}
       testID={`${name}-${unit}`}
       icon={icon}
+      repeats
       disabled={disabled}
       onPress={() => onStep(step)}
     />

@@ -4,7 +4,7 @@ import { createContext, use } from 'react';
 export const AskContext = createContext(null);
 
 /**
- * `ask({ title, figures, message, body, choices, cancelLabel })` resolves to the `value` of the
+ * `ask({ title, hasChanged, figures, message, body, choices, cancelLabel })` resolves to the `value` of the
  * choice taken, or to undefined.
  * The first of `choices`, each `{ label, value, kind }`, is the main one.
  */

@@ -2,23 +2,24 @@
 import { useState } from 'react';
 
 import { personIn } from '@/ledger/book';
-import { isDay } from '@/ledger/days';
+import { DAY_MINUTES, isDay } from '@/ledger/days';
 import { hoursHoldMinutes } from '@/ledger/duration';
 import { lengthFields, readEntryFields, readShift, shiftFields } from '@/ledger/entryInput';
 import { usualShift } from '@/ledger/habits';
 import { attempt } from '@/ledger/refusal';
-import { DAY_MINUTES, minutesWorked } from '@/ledger/shifts';
+import { minutesWorked } from '@/ledger/shifts';
 
 import { useSheetForm } from './useSheetForm';
-import { useHeldBook, useToday } from './useStores';
+import { useBook, usePresent } from './useStores';
 
 /** With several days ticked, the first one ticked speaks for them all. */
 const leadingDay = ({ several, dates, date }) => (several && dates[0]) || date;
 
 /** `original` is the entry being edited. A new one starts from `preset`: `{ personId, date, shift }`. */
 export function useEntryForm(original, preset) {
-  const { book, holdingBook } = useHeldBook();
-  const today = useToday();
+  const book = useBook();
+  const present = usePresent();
+  const { today, zone } = present;
   const [followsHabit, setFollowsHabit] = useState(!original && !preset.shift);
   const [defaultValues] = useState(() => {
     const { personId, date = today, note = '' } = original ?? preset;
@@ -28,7 +29,7 @@ export function useEntryForm(original, preset) {
 
   const read = (values) =>
     readEntryFields(values, {
-      today,
+      present,
       original,
       rateCents: original?.rateCentsSnapshot ?? personIn(book, values.personId)?.rateCents ?? 0,
     });
@@ -38,7 +39,7 @@ export function useEntryForm(original, preset) {
   const day = isDay(leadingDay(values)) ? leadingDay(values) : today;
   const length =
     drafts.find(({ date }) => date === day)?.minutes ??
-    attempt(() => minutesWorked(day, readShift(values))).value;
+    attempt(() => minutesWorked(day, readShift(values), zone)).value;
 
   /** Changes who or when. Until the times are edited, they follow. */
   function setContext(changes) {
@@ -53,16 +54,15 @@ export function useEntryForm(original, preset) {
     form.set(changes);
   }
 
-  const setLength = (minutes) => setShift(lengthFields(values, values.mode, day, minutes));
+  const setLength = (minutes) => setShift(lengthFields(values, values.mode, day, minutes, zone));
   const longest = values.mode === 'times' ? DAY_MINUTES - 1 : DAY_MINUTES;
 
   return {
     ...form,
     book,
-    holdingBook,
     drafts,
     length,
-    hint: refusals.date ?? refusals.end,
+    hint: refusals.date ?? refusals.shift,
     setContext,
     setShift,
     setLength,
@@ -71,7 +71,7 @@ export function useEntryForm(original, preset) {
     setHours: (hours) => setShift({ hours, ...(hoursHoldMinutes(hours) && { minutes: '' }) }),
     setMode(mode) {
       if (mode !== values.mode)
-        setShift({ mode, ...(length && lengthFields(values, mode, day, length)) });
+        setShift({ mode, ...(length && lengthFields(values, mode, day, length, zone)) });
     },
     toggleDay(date) {
       const others = values.dates.filter((ticked) => ticked !== date);

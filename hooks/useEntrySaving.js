@@ -1,6 +1,4 @@
 // Saving and deleting from Quick entry, with the questions that an edit can raise.
-import { useNavigation } from '@react-navigation/native';
-
 import { personIn } from '@/ledger/book';
 import { deleteEntry, editEntry, logShifts, reopenEntry } from '@/ledger/changes';
 import { atRate } from '@/ledger/drafts';
@@ -8,18 +6,15 @@ import { readShift } from '@/ledger/entryInput';
 import { totalsOf } from '@/ledger/totals';
 
 import { useAsk } from './useAsk';
-import { useChange } from './useChange';
 import { useWords } from './useWords';
 
 export function useEntrySaving(form, original) {
-  const navigation = useNavigation();
   const { t, format } = useWords();
   const ask = useAsk();
-  const change = useChange();
   const { book } = form;
   const wasPaid = original?.status === 'paid';
 
-  async function finish(plan, noticeKey) {
+  function action(plan, noticeKey) {
     function describe(entries) {
       const { count, minutes, cents } = totalsOf(entries).all;
       const { name } = personIn(book, entries[0].personId);
@@ -30,8 +25,7 @@ export function useEntrySaving(form, original) {
         amount: format.money(cents),
       });
     }
-    await form.holdingBook(() => change(plan, describe));
-    if (navigation.isFocused()) navigation.goBack();
+    return { plan, notice: describe };
   }
 
   function askRate(draft) {
@@ -82,24 +76,25 @@ export function useEntrySaving(form, original) {
     });
   }
 
-  const save = form.submit(async (values) => {
+  const save = form.submit(async () => {
+    const { values } = form;
     const { personId, date, note } = values;
     const shift = readShift(values);
     if (!original) {
       const dates = form.drafts.map((draft) => draft.date);
-      return finish(logShifts({ personId, dates, shift, note }), 'notice.logged');
+      return action(logShifts({ personId, dates, shift, note }), 'notice.logged');
     }
     const [draft] = form.drafts;
     const rateCents = await askRate(draft);
     if (!rateCents) return undefined;
     const fields = { personId, date, shift, rateCents, note };
-    if (!wasPaid) return finish(editEntry(original.id, fields), 'notice.entrySaved');
+    if (!wasPaid) return action(editEntry(original.id, fields), 'notice.entrySaved');
     const status = await askPaidAgain(atRate(draft, rateCents));
-    return status && finish(reopenEntry(original, fields, status), `notice.reopened.${status}`);
+    return status && action(reopenEntry(original, fields, status), `notice.reopened.${status}`);
   });
 
   return {
     save,
-    remove: form.guarded(() => finish(deleteEntry(original.id), 'notice.entryDeleted')),
+    remove: () => form.run(() => action(deleteEntry(original.id), 'notice.entryDeleted')),
   };
 }

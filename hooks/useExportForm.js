@@ -18,7 +18,8 @@ export function useExportForm({ from, to }) {
     },
   });
 
-  const share = form.submit(async (values) => {
+  const share = form.submit(async () => {
+    const { values } = form;
     if (!isPro) throw new Refusal('needsPro');
     const csv = toCsv(book.people, entriesToExport(book, values));
     await shareCsv(`hours-${values.from}-to-${values.to}.csv`, csv).catch(() => {

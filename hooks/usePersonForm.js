@@ -8,7 +8,6 @@ import { attempt } from '@/ledger/refusal';
 import { readName, readNote } from '@/ledger/text';
 
 import { useAsk } from './useAsk';
-import { useChange } from './useChange';
 import { useSheetForm } from './useSheetForm';
 import { useBook } from './useStores';
 import { useWords } from './useWords';
@@ -26,7 +25,6 @@ export function usePersonForm(person) {
   const navigation = useNavigation();
   const { t, format } = useWords();
   const ask = useAsk();
-  const change = useChange();
   const book = useBook();
   const form = useSheetForm({
     refusalsOf,
@@ -46,45 +44,49 @@ export function usePersonForm(person) {
     return book.entries.filter(keepsRate).length;
   }, [book, person, newRate]);
 
-  async function finish(plan, noticeKey, options) {
-    await change(plan, ([{ name }]) => t(noticeKey, { name }), options);
-    navigation.popTo('Tabs', { screen: 'PeopleTab', params: { screen: 'People', pop: true } });
-  }
+  const action = (plan, noticeKey) => ({
+    plan,
+    notice: ([{ name }]) => t(noticeKey, { name }),
+    isFinal: !person,
+    onSaved: () =>
+      navigation.popTo('Tabs', { screen: 'PeopleTab', params: { screen: 'People', pop: true } }),
+  });
 
-  const save = form.submit((values) =>
+  const save = form.submit(() =>
     person
-      ? finish(editPerson(person.id, fieldsOf(values)), 'notice.personSaved')
-      : finish(addPerson(fieldsOf(values)), 'notice.personAdded', { canUndo: false }),
+      ? action(editPerson(person.id, fieldsOf(form.values)), 'notice.personSaved')
+      : action(addPerson(fieldsOf(form.values)), 'notice.personAdded'),
   );
 
   // Archiving saves the fields too, so that nothing typed is lost.
-  const toggleArchived = form.submit((values) =>
-    finish(
-      editPerson(person.id, { ...fieldsOf(values), archived: !person.archived }),
+  const toggleArchived = form.submit(() =>
+    action(
+      editPerson(person.id, { ...fieldsOf(form.values), archived: !person.archived }),
       person.archived ? 'notice.unarchived' : 'notice.archived',
     ),
   );
 
-  const remove = form.guarded(async () => {
-    const totals = book.totals[person.id];
-    const choice = await ask({
-      title: t('personForm.deleteTitle'),
-      message: totals?.all.count
-        ? t('personForm.deleteMessage', {
-            name: person.name,
-            paid: t('personForm.paidEntries', { count: totals.paid.count }),
-            unpaid: t('personForm.unpaidEntries', { count: totals.unpaid.count }),
-            owed: format.money(totals.unpaid.cents),
-          })
-        : t('personForm.deleteNoEntries', { name: person.name }),
-      choices: [
-        { label: t('common.delete'), value: 'delete', kind: 'danger' },
-        ...(person.archived ? [] : [{ label: t('personForm.archiveInstead'), value: 'archive' }]),
-      ],
+  const remove = () =>
+    form.run(async () => {
+      const totals = book.totals[person.id];
+      const choice = await ask({
+        title: t('personForm.deleteTitle'),
+        message: totals?.all.count
+          ? t('personForm.deleteMessage', {
+              name: person.name,
+              paid: t('personForm.paidEntries', { count: totals.paid.count }),
+              unpaid: t('personForm.unpaidEntries', { count: totals.unpaid.count }),
+              owed: format.money(totals.unpaid.cents),
+            })
+          : t('personForm.deleteNoEntries', { name: person.name }),
+        choices: [
+          { label: t('common.delete'), value: 'delete', kind: 'danger' },
+          ...(person.archived ? [] : [{ label: t('personForm.archiveInstead'), value: 'archive' }]),
+        ],
+      });
+      if (choice === 'archive') await toggleArchived();
+      return choice === 'delete' && action(deletePerson(person.id), 'notice.personDeleted');
     });
-    if (choice === 'delete') await finish(deletePerson(person.id), 'notice.personDeleted');
-    if (choice === 'archive') await toggleArchived();
-  });
 
   return { ...form, keepingOldRate, save, toggleArchived, remove };
 }

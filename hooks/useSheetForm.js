@@ -1,17 +1,17 @@
-// What every form in a sheet does: check its fields, show a failed save, and ask before closing.
+// What every form in a sheet does: check its fields, run its action, and ask before closing.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useAction } from './useAction';
 import { useAsk } from './useAsk';
 import { useWords } from './useWords';
 
-/** `refusalsOf(values)` gives a `Refusal`, or nothing, under each field's name. */
+/** `refusalsOf(values)` gives a `Refusal`, or nothing, under each field's name, top field first. */
 export function useSheetForm({ defaultValues, refusalsOf }) {
   const navigation = useNavigation();
   const ask = useAsk();
   const { t, explain } = useWords();
-  const [failure, setFailure] = useState(null);
+  const { run, failure } = useAction({ isSheet: true });
 
   const refused = (values) => Object.entries(refusalsOf(values)).filter(([, refusal]) => refusal);
   const form = useForm({
@@ -25,32 +25,37 @@ export function useSheetForm({ defaultValues, refusalsOf }) {
     },
   });
   const values = useWatch({ control: form.control });
-  const { errors, isDirty, isSubmitted } = form.formState;
+  const { dirtyFields, isDirty, isSubmitted, submitCount } = form.formState;
+  // Each press of Save brings the first error into view again.
+  const errors = Object.entries(form.formState.errors).map(([name, { message }], index) => [
+    name,
+    { message, revealKey: index === 0 ? submitCount : undefined },
+  ]);
 
-  /** Wraps an action so that its failure is shown in the sheet, with the fields as they were. */
-  const guarded =
-    (action) =>
-    async (...args) => {
-      setFailure(null);
-      await action(...args).catch((error) => setFailure(explain(error)));
-    };
+  function set(changes) {
+    Object.entries(changes).forEach(([name, value]) =>
+      form.setValue(name, value, { shouldDirty: true }),
+    );
+    // One field can clear another's error, so all are checked again.
+    if (isSubmitted) form.trigger();
+  }
 
   return {
     values,
-    errors,
+    errors: Object.fromEntries(errors),
     failure,
     isSubmitted,
-    guarded,
-    // Only a refused form goes through `handleSubmit`, which redraws every field twice.
-    submit: (save) => () =>
-      refused(values).length > 0 ? form.handleSubmit(guarded(save))() : guarded(save)(values),
+    run,
+    /** Runs `decide` as `useAction` does, if every field is accepted. */
+    submit: (decide) => form.handleSubmit(() => run(decide)),
 
-    set(changes) {
-      Object.entries(changes).forEach(([name, value]) =>
-        form.setValue(name, value, { shouldDirty: true }),
-      );
-      // One field can clear another's error, so all are checked again.
-      if (isSubmitted) form.trigger();
+    set,
+
+    /** Gives the untouched fields new values, and keeps what was typed in the others. */
+    rebase(defaults) {
+      const typed = Object.keys(dirtyFields).map((name) => [name, values[name]]);
+      form.reset(defaults);
+      set(Object.fromEntries(typed));
     },
 
     async close() {

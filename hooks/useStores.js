@@ -1,40 +1,29 @@
 // Hooks that read the app's state.
-import { createContext, use, useRef } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import { canChangePerson } from '@/ledger/access';
+import { canChangePerson, whyNoTime } from '@/ledger/access';
 import { personIn } from '@/ledger/book';
+
+import { UpdateGate } from './updateGate';
 
 export const StoresContext = createContext(null);
 
 export const useStores = () => use(StoresContext);
 
-export const useLedger = (select) => useStore(useStores().ledger.state, select);
+const useGated = (store, select) => useStore(use(UpdateGate).viewOf(store), select);
 
-export const useSyncState = () => useStore(useStores().sync.state);
+export const useLedger = (select) => useGated(useStores().ledger.state, select);
+
+export const useSyncState = (select) => useGated(useStores().sync.state, select);
 
 export const useBook = () => useLedger((state) => state.book);
 
-/**
- * The book, for a form that closes once it has saved. Through `holdingBook(save)` the form never
- * sees its own change, which it would redraw for and then warn of as a duplicate.
- */
-export function useHeldBook() {
-  const held = useRef(null);
-  const book = useLedger((state) => held.current ?? state.book);
-  function holdingBook(save) {
-    held.current = book;
-    return save().catch((error) => {
-      held.current = null;
-      throw error;
-    });
-  }
-  return { book, holdingBook };
-}
-
 export const usePeople = () => useLedger((state) => state.book.people);
 
-export const useToday = () => useLedger((state) => state.today);
+export const usePresent = () => useLedger((state) => state.present);
+
+export const useToday = () => useLedger((state) => state.present.today);
 
 export const useIsPro = () => useLedger((state) => state.isPro);
 
@@ -42,6 +31,9 @@ export const usePerson = (id) => useLedger((state) => personIn(state.book, id));
 
 export const useCanChange = (personId) =>
   useLedger(({ book, isPro }) => canChangePerson(book, isPro, personId));
+
+export const useWhyNoTime = (personId) =>
+  useLedger(({ book, isPro }) => whyNoTime(book, isPro, personId));
 
 export function useWeekStart() {
   const { region } = useStores();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_RATE_CENTS } from '@/ledger/money';
 import { Refusal } from '@/ledger/refusal';
 import { createFormats } from '@/locales/formats';
+import { StorageFailure } from '@/services/storage/failure';
 
 import { useCurrency, useLedger, useStores } from './useStores';
 
@@ -17,12 +18,13 @@ export function useWordsValue() {
   const { t } = useTranslation();
   const { region } = useStores();
   const currency = useCurrency();
-  const thisYear = useLedger((state) => state.today?.slice(0, 4));
+  const thisYear = useLedger((state) => state.present?.today.slice(0, 4));
 
   return useMemo(() => {
     const format = createFormats({ region, currency, thisYear, t });
     function explain(error) {
-      if (!(error instanceof Refusal)) return t('refusal.notSaved');
+      if (error instanceof StorageFailure) return t('refusal.notSaved');
+      if (!(error instanceof Refusal)) return t('refusal.bug');
       const { date, time, minutes } = error.details;
       return t(`refusal.${error.code}`, {
         ...error.details,

@@ -1,4 +1,5 @@
-// What the free tier and Pro allow.
+// What the free tier and Pro allow, and who may take new time.
+import { personIn } from './book';
 import { DAY_MS } from './days';
 
 const TRUST_MS = 7 * DAY_MS;
@@ -10,3 +11,14 @@ export const grantsPro = (entitlement, now) =>
 export const canAddPerson = (book, isPro) => isPro || book.people.length === 0;
 
 export const canChangePerson = (book, isPro, personId) => isPro || book.people[0]?.id === personId;
+
+/** The code of the refusal that new time for this person would meet, or undefined. */
+export function whyNoTime(book, isPro, personId) {
+  const person = personIn(book, personId);
+  if (!person) return 'personGone';
+  if (!canChangePerson(book, isPro, personId)) return 'readOnly';
+  return person.archived ? 'archived' : undefined;
+}
+
+export const peopleTakingTime = (book, isPro) =>
+  book.people.filter(({ id }) => !whyNoTime(book, isPro, id));

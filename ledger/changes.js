@@ -1,7 +1,8 @@
 // Everything a user can do to the records. Each action makes a plan, which the write path runs
-// under its lock: `(book, { today, stamp, newId, deviceCurrency }) => the records as they will be`.
+// under its lock: `(book, { present, stamp, newId, deviceCurrency }) => the records as they will be`.
 import { entryIn, personIn } from './book';
 import { atRate, draftEntry } from './drafts';
+import { asRepair } from './guard';
 import { checkRate } from './money';
 import { kindOf } from './records';
 import { Refusal } from './refusal';
@@ -10,12 +11,6 @@ import { readName, readNote } from './text';
 function livingPerson(book, id) {
   const person = personIn(book, id);
   if (!person) throw new Refusal('personGone');
-  return person;
-}
-
-function activePerson(book, id) {
-  const person = livingPerson(book, id);
-  if (person.archived) throw new Refusal('archived');
   return person;
 }
 
@@ -33,8 +28,8 @@ function checkUnchanged(book, seen) {
   if (!seen.every((record) => isUnchanged(book, record))) throw new Refusal('changed');
 }
 
-const born = ({ newId, stamp }) => ({ id: newId(), createdAt: stamp, deleted: false });
-const buried = (record) => ({ ...record, deleted: true });
+const newRecord = ({ newId, stamp }) => ({ id: newId(), createdAt: stamp, deleted: false });
+const asDeleted = (record) => ({ ...record, deleted: true });
 const marked = (status, stamp) => ({ status, paidMarkedAt: status === 'paid' ? stamp : null });
 
 const personFields = ({ name, role, rateCents, note }) => ({
@@ -45,7 +40,7 @@ const personFields = ({ name, role, rateCents, note }) => ({
 });
 
 export const addPerson = (fields) => (book, context) => [
-  { ...born(context), ...personFields(fields), archived: false },
+  { ...newRecord(context), ...personFields(fields), archived: false },
   // Stored now, so that a change of region never relabels a balance.
   ...(book.currency ? [] : [{ id: 'currency', value: context.deviceCurrency, chosen: false }]),
 ];
@@ -56,40 +51,41 @@ export const editPerson = (id, fields) => (book) => {
 };
 
 export const deletePerson = (id) => (book) =>
-  [livingPerson(book, id), ...book.entries.filter((entry) => entry.personId === id)].map(buried);
+  [livingPerson(book, id), ...book.entries.filter((entry) => entry.personId === id)].map(asDeleted);
 
 /** One shift on each of `dates`, at the person's current rate. */
 export const logShifts =
   ({ personId, dates, shift, note }) =>
   (book, context) => {
-    const { rateCents } = activePerson(book, personId);
+    const { rateCents } = livingPerson(book, personId);
     return dates.map((date) => ({
-      ...born(context),
-      ...draftEntry({ personId, date, shift, rateCents }, context.today),
+      ...newRecord(context),
+      ...draftEntry({ personId, date, shift, rateCents }, context.present),
       ...marked('unpaid'),
       note: readNote(note),
     }));
   };
 
-function edited(book, entry, fields, today) {
-  if (fields.personId !== entry.personId) activePerson(book, fields.personId);
-  return { ...entry, ...draftEntry(fields, today, entry), note: readNote(fields.note) };
-}
+const edited = (entry, fields, present) => ({
+  ...entry,
+  ...draftEntry(fields, present, entry),
+  note: readNote(fields.note),
+});
 
 /** `fields` is `{ personId, date, shift, rateCents, note }`. */
 export const editEntry =
   (id, fields) =>
-  (book, { today }) => [edited(book, unpaidEntry(book, id), fields, today)];
+  (book, { present }) => [edited(unpaidEntry(book, id), fields, present)];
 
 /** Unmarks a paid entry, edits it and gives it `status`, as one action. */
 export const reopenEntry =
   (entry, fields, status) =>
-  (book, { today, stamp }) => {
+  (book, { present, stamp }) => {
     checkUnchanged(book, [entry]);
-    return [{ ...edited(book, entry, fields, today), ...marked(status, stamp) }];
+    return [{ ...edited(entry, fields, present), ...marked(status, stamp) }];
   };
 
-export const deleteEntry = (id) => (book) => [buried(unpaidEntry(book, id))];
+export const deleteEntry = (id) => (book) => [asDeleted(unpaidEntry(book, id))];
 
 export const markEntries =
   (entries, status) =>
@@ -117,7 +113,7 @@ const straysOf = (book, personId) => book.strays.filter((entry) => entry.personI
 export const moveStrays = (fromId, personId) => (book) =>
   straysOf(book, fromId).map((entry) => ({ ...entry, personId }));
 
-export const discardStrays = (personId) => (book) => straysOf(book, personId).map(buried);
+export const discardStrays = (personId) => (book) => straysOf(book, personId).map(asDeleted);
 
 export const restorePerson = (id) => (book) => {
   const person = book.records.get(id);
@@ -126,9 +122,9 @@ export const restorePerson = (id) => (book) => {
 };
 
 /** Reverses a saved change, and leaves alone any record that has changed since. */
-export const undoChange =
-  ({ before, after }) =>
-  (book) =>
+export const undoChange = ({ before, after }) =>
+  asRepair((book) =>
     after.flatMap((record, index) =>
-      isUnchanged(book, record) ? [before[index] ?? buried(record)] : [],
-    );
+      isUnchanged(book, record) ? [before[index] ?? asDeleted(record)] : [],
+    ),
+  );

@@ -6,16 +6,9 @@ import { Refusal } from './refusal';
 
 export const EARLIEST_DAY = '2000-01-01';
 const MAX_DAYS_AHEAD = 7;
-export const DAY_MS = 86_400_000;
-
-/** The day that it is on this device at `moment`. */
-export const dayOf = (moment) => lightFormat(moment, 'yyyy-MM-dd');
-
-/** Noon on this device, for pickers and date-fns. No zone skips noon. */
-export function noonOf(day) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new Date(year, month - 1, date, 12);
-}
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 /** Days since 1970-01-01. */
 export const dayNumber = (day) => Date.parse(day) / DAY_MS;
@@ -26,8 +19,13 @@ export const addDays = (day, count) =>
 export const daysFrom = (first, count) =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 
+// The pattern bounds the month, since Hermes reads a thirteenth as next January.
 export const isDay = (text) =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text) &&
+  new Date(text).getUTCDate() === Number(text.slice(8));
+
+/** 0 for Sunday to 6 for Saturday. */
+export const weekdayOf = (day) => new Date(day).getUTCDay();
 
 export const lastLoggableDay = (today) => addDays(today, MAX_DAYS_AHEAD);
 
@@ -43,11 +41,15 @@ export function checkLoggableDay(day, today) {
 }
 
 export function firstDayOfWeek(day, weekStart) {
-  const sinceSunday = new Date(day).getUTCDay();
+  const sinceSunday = weekdayOf(day);
   return addDays(day, -(weekStart === 'sun' ? sinceSunday : (sinceSunday + 6) % 7));
 }
 
-export const monthsLater = (day, count) => dayOf(addMonths(noonOf(day), count));
+export function monthsLater(day, count) {
+  const [year, month, date] = day.split('-').map(Number);
+  // Noon, which no zone skips.
+  return lightFormat(addMonths(new Date(year, month - 1, date, 12), count), 'yyyy-MM-dd');
+}
 
 /** The week, month or year that holds `day`, with both ends included. */
 export function periodAround(day, unit, weekStart) {

@@ -10,7 +10,7 @@ export const atRate = (entry, rateCents) => ({
 });
 
 /** The work of one shift, priced. `original` is the entry being edited, if any. */
-export function draftEntry({ personId, date, shift, rateCents }, today, original) {
+export function draftEntry({ personId, date, shift, rateCents }, { today, zone }, original) {
   const { startTime, endTime } = shift;
   const sameDay = date === original?.date;
   if (!sameDay) checkLoggableDay(date, today);
@@ -20,6 +20,6 @@ export function draftEntry({ personId, date, shift, rateCents }, today, original
     startTime !== null &&
     startTime === original.startTime &&
     endTime === original.endTime;
-  const minutes = sameTimes ? original.minutes : minutesWorked(date, shift);
+  const minutes = sameTimes ? original.minutes : minutesWorked(date, shift, zone);
   return atRate({ personId, date, startTime, endTime, minutes }, rateCents);
 }

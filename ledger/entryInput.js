@@ -19,10 +19,10 @@ export function shiftFields(shift) {
 }
 
 /** The fields that make the shift `minutes` long in `mode`, keeping its start. */
-export function lengthFields({ start }, mode, date, minutes) {
+export function lengthFields({ start }, mode, date, minutes, zone) {
   if (mode === 'duration') return durationFields(minutes);
   const from = start || DEFAULT_START;
-  const end = isDay(date) && attempt(() => endTimeAfter(date, from, minutes)).value;
+  const end = isDay(date) && attempt(() => endTimeAfter(date, from, minutes, zone)).value;
   return end ? { start: from, end } : {};
 }
 
@@ -37,11 +37,11 @@ function readDates({ several, dates, date }, today, original) {
   return [date === original?.date ? date : checkLoggableDay(date, today)];
 }
 
-function draftEach(values, dates, { rateCents, today, original }) {
+function draftEach(values, dates, { rateCents, present, original }) {
   const shift = readShift(values);
   return dates.map((date) => {
     const fields = { personId: values.personId, date, shift, rateCents };
-    const { value, refusal } = attempt(() => draftEntry(fields, today, original));
+    const { value, refusal } = attempt(() => draftEntry(fields, present, original));
     if (refusal) throw new Refusal(refusal.code, { ...refusal.details, date });
     return { ...value, id: original?.id };
   });
@@ -49,11 +49,11 @@ function draftEach(values, dates, { rateCents, today, original }) {
 
 /** A priced draft for each day, and any refusal under the field that caused it. */
 export function readEntryFields(values, context) {
-  const dates = attempt(() => readDates(values, context.today, context.original));
+  const dates = attempt(() => readDates(values, context.present.today, context.original));
   const drafts = attempt(() => draftEach(values, dates.value ?? [], context));
   const note = attempt(() => readNote(values.note));
   return {
     drafts: drafts.value ?? [],
-    refusals: { date: dates.refusal, end: drafts.refusal, note: note.refusal },
+    refusals: { date: dates.refusal, shift: drafts.refusal, note: note.refusal },
   };
 }

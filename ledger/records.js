@@ -1,7 +1,7 @@
 // The shapes of stored records: people, entries, settings, and the stubs that a purge leaves.
-import { isDay } from './days';
+import { DAY_MINUTES, isDay } from './days';
 import { amountFor, MAX_RATE_CENTS } from './money';
-import { DAY_MINUTES, isTime } from './shifts';
+import { isTime } from './shifts';
 import { fitsIn, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './text';
 
 export const ROLES = ['nanny', 'babysitter', 'tutor', 'cleaner', 'other'];
@@ -26,7 +26,10 @@ const orNull = (test) => (value) => value === null || test(value);
 const flag = oneOf([true, false]);
 const id = matching(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i);
 const stamp = text(
-  (value) => /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(value) && Date.parse(value) >= 0,
+  (value) =>
+    /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/.test(value) &&
+    value >= '1970' &&
+    isDay(value.slice(0, 10)),
 );
 const note = text((value) => fitsIn(value, MAX_NOTE_LENGTH));
 const common = { id, note, createdAt: stamp, updatedAt: stamp, deleted: flag };

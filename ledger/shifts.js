@@ -1,11 +1,7 @@
 // A shift is `{ startTime, endTime, minutes }`. Its times are `HH:mm`, or null for a plain duration.
-import { lightFormat } from 'date-fns/lightFormat';
-
-import { dayNumber } from './days';
+import { DAY_MINUTES, dayNumber, MINUTE_MS } from './days';
 import { Refusal } from './refusal';
-
-export const DAY_MINUTES = 1440;
-const MINUTE_MS = 60_000;
+import { clockAt, firstMomentAt } from './zones';
 
 export const isTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
@@ -14,29 +10,31 @@ export const minuteOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.sl
 /** The clock time `minute` minutes after midnight, wrapping round the day. */
 export const timeAt = (minute) => new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
 
-/** The time that it is on this device at `moment`. */
-export const timeOf = (moment) => lightFormat(moment, 'HH:mm');
+export const isTimed = (shift) => shift.startTime !== null;
 
-export const endsNextDay = ({ startTime, endTime }) => startTime !== null && endTime < startTime;
+export const endsNextDay = (shift) => isTimed(shift) && shift.endTime < shift.startTime;
 
-/** Where a timed shift lies on the wall clock, in minutes since 1970, with clock changes ignored. */
+/** Where a timed shift lies on the wall clock, in minutes from its day's midnight. */
+export const daySpan = (shift) => ({
+  start: minuteOf(shift.startTime),
+  end: minuteOf(shift.endTime) + (endsNextDay(shift) ? DAY_MINUTES : 0),
+});
+
+/** The same in minutes since 1970. Clock changes are ignored. */
 export function clockSpan(date, shift) {
   const midnight = dayNumber(date) * DAY_MINUTES;
-  return {
-    start: midnight + minuteOf(shift.startTime),
-    end: midnight + minuteOf(shift.endTime) + (endsNextDay(shift) ? DAY_MINUTES : 0),
-  };
+  const { start, end } = daySpan(shift);
+  return { start: midnight + start, end: midnight + end };
 }
 
-const offsetAt = (minute) => new Date(minute * MINUTE_MS).getTimezoneOffset();
+/** Ends that only touch do not count. */
+export const spansMeet = (a, b) => a.start < b.end && b.start < a.end;
 
-// Worked out from offsets, so that it does not rest on how an engine reads a repeated local time.
-function firstMomentAt(clockMinute, time) {
-  const moments = [-DAY_MINUTES, DAY_MINUTES]
-    .map((away) => clockMinute + offsetAt(clockMinute + away))
-    .filter((moment) => moment - offsetAt(moment) === clockMinute);
-  if (moments.length === 0) throw new Refusal('timeSkipped', { time });
-  return Math.min(...moments);
+/** The moment at which the wall clock first shows `minute`, counted from the midnight of `date`. */
+export function momentOf(date, minute, zone) {
+  const moment = firstMomentAt(dayNumber(date) * DAY_MINUTES + minute, zone);
+  if (moment === undefined) throw new Refusal('timeSkipped', { date, time: timeAt(minute) });
+  return moment;
 }
 
 export function checkMinutes(minutes) {
@@ -45,28 +43,25 @@ export function checkMinutes(minutes) {
   return minutes;
 }
 
-/** The minutes that pass in a shift on `date`, in this device's zone. */
-export function minutesWorked(date, shift) {
-  const { startTime, endTime } = shift;
-  if (startTime === null) return checkMinutes(shift.minutes);
-  if (!isTime(startTime)) throw new Refusal('startMissing');
-  if (!isTime(endTime)) throw new Refusal('endMissing');
-  if (startTime === endTime) throw new Refusal('sameTimes');
-  const { start, end } = clockSpan(date, shift);
-  const minutes = firstMomentAt(end, endTime) - firstMomentAt(start, startTime);
-  if (minutes > DAY_MINUTES) throw new Refusal('clockChangeTooLong', { minutes });
+/** The minutes that pass in a shift on `date`. */
+export function minutesWorked(date, shift, zone) {
+  if (!isTimed(shift)) return checkMinutes(shift.minutes);
+  if (!isTime(shift.startTime)) throw new Refusal('startMissing');
+  if (!isTime(shift.endTime)) throw new Refusal('endMissing');
+  if (shift.startTime === shift.endTime) throw new Refusal('sameTimes');
+  const { start, end } = daySpan(shift);
+  const minutes = momentOf(date, end, zone) - momentOf(date, start, zone);
+  if (minutes > DAY_MINUTES) throw new Refusal('clockChangeTooLong', { date, minutes });
   return checkMinutes(minutes);
 }
 
 /** Minutes that a clock change adds to an entry (positive) or takes from it (negative). */
 export function clockChangeIn(entry) {
-  if (entry.startTime === null) return 0;
-  const { start, end } = clockSpan(entry.date, entry);
+  if (!isTimed(entry)) return 0;
+  const { start, end } = daySpan(entry);
   return entry.minutes - (end - start);
 }
 
 /** What the clock shows once `minutes` have passed from `startTime`. */
-export function endTimeAfter(date, startTime, minutes) {
-  const start = firstMomentAt(dayNumber(date) * DAY_MINUTES + minuteOf(startTime), startTime);
-  return timeOf((start + minutes) * MINUTE_MS);
-}
+export const endTimeAfter = (date, startTime, minutes, zone) =>
+  timeAt(clockAt(momentOf(date, minuteOf(startTime), zone) + minutes, zone));

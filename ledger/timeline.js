@@ -1,7 +1,7 @@
 // The day timeline's geometry, in clock minutes from the day's midnight.
 import { entriesBetween } from './book';
-import { addDays, dayNumber } from './days';
-import { clockSpan, DAY_MINUTES, timeAt } from './shifts';
+import { addDays, DAY_MINUTES, dayNumber } from './days';
+import { clockSpan, timeAt } from './shifts';
 
 export const STEP_MINUTES = 15;
 

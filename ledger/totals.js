@@ -37,3 +37,13 @@ export const byPerson = (entries) => grouped(entries, (entry) => entry.personId)
 /** What is owed to `people` together. */
 export const owedTo = (book, people) =>
   people.reduce((cents, person) => cents + book.totals[person.id].unpaid.cents, 0);
+
+/** What the people of `entries` will be owed once those are saved, in place of any with their ids. */
+export function owedAfter(book, entries) {
+  const affected = new Set(entries.map((entry) => entry.personId));
+  const people = book.people.filter(({ id }) => affected.has(id));
+  const replaced = entries
+    .map(({ id }) => book.records.get(id))
+    .filter((entry) => entry && !entry.deleted && affected.has(entry.personId));
+  return owedTo(book, people) - totalsOf(replaced).unpaid.cents + totalsOf(entries).unpaid.cents;
+}

@@ -2,7 +2,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import { createBilling } from './billing';
-import { deviceRegion } from './region';
+import { reportCrash } from './crashReports';
+import { deviceRegion, deviceTimeZone } from './region';
 import { createDeviceJournal } from './storage';
 import { createDeviceSyncStore } from './sync';
 
@@ -11,6 +12,8 @@ export const deviceServices = () => ({
   syncStore: createDeviceSyncStore(),
   createBilling,
   clock: () => Date.now(),
+  timeZone: deviceTimeZone,
   newId: randomUUID,
   region: deviceRegion(),
+  reportCrash,
 });

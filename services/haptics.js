@@ -4,4 +4,4 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 const ignore = () => {};
 
 export const feelSaved = () => impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
-export const feelTick = () => selectionAsync().catch(ignore);
+export const feelStep = () => selectionAsync().catch(ignore);

@@ -1,27 +1,32 @@
 // The records in memory, and the single path by which a change is checked, saved and then shown.
 import { Mutex } from 'async-mutex';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { grantsPro } from '@/ledger/access';
 import { openBook, reviseBook } from '@/ledger/book';
-import { dayOf } from '@/ledger/days';
 import { guardChange } from '@/ledger/guard';
 import { nextStamp } from '@/ledger/records';
+import { presentAt } from '@/ledger/zones';
 
-export function createLedgerStore({ journal, clock, newId, deviceCurrency }) {
+export function createLedgerStore({ journal, clock, timeZone, newId, deviceCurrency, reportBug }) {
   const state = createStore(() => ({ status: 'opening', failure: null }));
   const lock = new Mutex();
   let stored;
 
-  /** Shows what is stored as of now. Called without a change, it lets time move on. */
+  /** The same object for as long as the minute and the zone are the same. */
+  function readPresent() {
+    const [last, next] = [state.getState().present, presentAt(clock(), timeZone())];
+    return shallow(last, next) ? last : next;
+  }
+
+  /** Shows what is stored as of now. */
   function publish(changes) {
-    const now = clock();
     state.setState({
       local: stored.local,
       unsentCount: stored.unsent.size,
-      now,
-      today: dayOf(now),
-      isPro: grantsPro(stored.local.entitlement, now),
+      present: readPresent(),
+      isPro: grantsPro(stored.local.entitlement, clock()),
       ...changes,
     });
   }
@@ -32,7 +37,8 @@ export function createLedgerStore({ journal, clock, newId, deviceCurrency }) {
         stored = await journal.open();
         publish({ status: 'ready', failure: null, book: openBook(stored.records) });
       } catch (error) {
-        state.setState({ status: 'failed', failure: error.code ?? 'unreadable' });
+        reportBug(error);
+        state.setState({ status: 'failed', failure: error.code ?? 'bug' });
       }
     });
 
@@ -52,12 +58,14 @@ export function createLedgerStore({ journal, clock, newId, deviceCurrency }) {
   const change = (plan) =>
     transact(({ local }, now) => {
       const { book } = state.getState();
-      const context = { today: dayOf(now), stamp: nextStamp(null, now), newId, deviceCurrency };
+      const stamp = nextStamp(null, now);
+      const context = { present: readPresent(), stamp, newId, deviceCurrency };
       const records = plan(book, context).map((record) => ({
         ...record,
         updatedAt: nextStamp(book.records.get(record.id), now),
       }));
-      guardChange(book, records, grantsPro(local.entitlement, now));
+      const isPro = grantsPro(local.entitlement, now);
+      guardChange(book, records, { isPro, isRepair: plan.isRepair });
       return records.length > 0 && { records, queue: records.map(({ id }) => id) };
     });
 
@@ -67,6 +75,8 @@ export function createLedgerStore({ journal, clock, newId, deviceCurrency }) {
     transact,
     change,
     remember: (local) => transact(() => ({ local })),
-    tick: () => publish(),
+    readPresent,
+    /** Lets the time, the zone and Pro's seven days move on without a change. */
+    advanceClock: () => publish(),
   };
 }

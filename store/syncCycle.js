@@ -12,7 +12,7 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 const isRefusal = (phase) => phase === 'unavailable' || phase === 'otherAccount';
 
 /** With a null `syncStore`, a run only purges old tombstones. */
-export function createSyncCycle({ ledger, syncStore }) {
+export function createSyncCycle({ ledger, syncStore, reportBug }) {
   const state = createStore(() => ({ phase: syncStore ? 'idle' : 'unsupported', progress: null }));
   const steps = createSyncSteps({ ledger, syncStore });
   const lock = new Mutex();
@@ -61,6 +61,7 @@ export function createSyncCycle({ ledger, syncStore }) {
   }
 
   function showFailure(error) {
+    reportBug(error);
     state.setState({ progress: null });
     if (isRefusal(error?.code)) state.setState({ phase: error.code });
     else showUnlessRefused('failed');
@@ -70,7 +71,7 @@ export function createSyncCycle({ ledger, syncStore }) {
   async function attempt(options = {}) {
     if (ledger.state.getState().status !== 'ready') return;
     // A purge that could not be saved is simply due again at the next run.
-    if (!syncStore) return steps.purgeDevice().catch(() => {});
+    if (!syncStore) return steps.purgeDevice().catch(reportBug);
     clearTimeout(retryTimer);
     if (await sync(options).catch(showFailure)) {
       retryMs = FIRST_RETRY_MS;

@@ -4,11 +4,13 @@ import pTimeout from 'p-timeout';
 
 import { mergePulled } from '@/ledger/merge';
 import { isStub, stubsDue } from '@/ledger/purge';
+import { SyncFailure } from '@/services/sync/failure';
 
 const CALL_MS = 15_000;
 
 // An answer that comes after its time-out is dropped here, so it never reaches the ledger.
-const timed = (call) => pTimeout(call, { milliseconds: CALL_MS });
+const timed = (call) =>
+  pTimeout(call, { milliseconds: CALL_MS, message: new SyncFailure('failed') });
 
 const versionKey = ({ id, updatedAt }) => `${id} ${updatedAt}`;
 
@@ -25,7 +27,7 @@ export function createSyncSteps({ ledger, syncStore }) {
   // Files already rewritten for the purge under way. After a relaunch they are just checked again.
   let purgedFiles;
 
-  async function look(pick) {
+  async function readStored(pick) {
     let picked;
     await ledger.transact((stored) => void (picked = pick(stored)));
     return picked;
@@ -38,7 +40,7 @@ export function createSyncSteps({ ledger, syncStore }) {
       return commit;
     });
 
-  const currentToken = () => look(({ token }) => new Set(token));
+  const currentToken = () => readStored(({ token }) => new Set(token));
 
   const purgeDevice = () =>
     save(({ records }, now) => {
@@ -67,7 +69,9 @@ export function createSyncSteps({ ledger, syncStore }) {
 
   /** Resolves to whether there was anything to send. Records stay queued until a pull shows them. */
   async function push() {
-    const queued = await look(({ records, unsent }) => [...unsent].map((id) => records.get(id)));
+    const queued = await readStored(({ records, unsent }) =>
+      [...unsent].map((id) => records.get(id)),
+    );
     if (queued.length === 0) return false;
     for (const record of queued) if (record.status === 'paid') sentPaid.add(versionKey(record));
     await timed(syncStore.push(queued, await currentToken()));
@@ -76,7 +80,7 @@ export function createSyncSteps({ ledger, syncStore }) {
 
   /** Resolves to how many files could not be rewritten yet. */
   async function purgeCloud() {
-    const stubs = await look(
+    const stubs = await readStored(
       ({ records, local }) => local.cloudPurgeDue && [...records.values()].filter(isStub),
     );
     if (!stubs) return 0;

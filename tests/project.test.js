@@ -23,7 +23,7 @@ test('every refusal and every named text has its words', () => {
   );
 });
 
-test('the iOS build has its iCloud container and backs up its records', () => {
+test('the iOS build has its iCloud container and a scene, and backs up its records', () => {
   const output = execFileSync(process.execPath, [
     'node_modules/expo/bin/cli',
     'config',
@@ -36,12 +36,30 @@ test('the iOS build has its iCloud container and backs up its records', () => {
     'com.apple.developer.icloud-services': ['CloudDocuments'],
     'com.apple.developer.ubiquity-container-identifiers': [`iCloud.${bundleIdentifier}`],
   });
+  // Without the scene life cycle, iOS 27 stops the app at launch.
+  expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
   expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   // The development launcher's string, which a release build strips.
   expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
     'NSLocalNetworkUsageDescription',
   ]);
 });
+
+/** The numbers of the `lines` of `file` that the linter refuses with `words`. */
+function refusedLines(file, lines, words) {
+  const command = [
+    'node_modules/eslint/bin/eslint.js',
+    '--format',
+    'json',
+    '--stdin',
+    '--stdin-filename',
+    file,
+  ];
+  const [{ messages }] = JSON.parse(
+    spawnSync(process.execPath, command, { input: lines.join(';\n') }).stdout,
+  );
+  return messages.filter(({ message }) => words.test(message)).map(({ line }) => line);
+}
 
 test('the linter refuses what Hermes lacks', () => {
   const lacking = [
@@ -52,19 +70,18 @@ test('the linter refuses what Hermes lacks', () => {
     'new Intl.Locale("en")',
     'new Intl.NumberFormat().formatToParts(1)',
   ];
-  const command = [
-    'node_modules/eslint/bin/eslint.js',
-    '--format',
-    'json',
-    '--stdin',
-    '--stdin-filename',
-    'ledger/example.js',
+  expect(refusedLines('ledger/example.js', lacking, /Hermes/)).toEqual([1, 2, 3, 4, 5, 6]);
+});
+
+test('the linter refuses a way up the layers, around services/ or around the tap shield', () => {
+  const imports = [
+    "import '../app/App'",
+    "import '@/components/Button'",
+    "import 'expo-network'",
+    "import { Pressable } from 'react-native'",
+    "import '../ledger/days'",
   ];
-  const [{ messages }] = JSON.parse(
-    spawnSync(process.execPath, command, { input: lacking.join(';\n') }).stdout,
-  );
-  const refusedLines = messages
-    .filter(({ message }) => message.includes('Hermes'))
-    .map(({ line }) => line);
-  expect(refusedLines).toEqual([1, 2, 3, 4, 5, 6]);
+  expect(refusedLines('hooks/example.js', imports, /layers|services|Touchable/)).toEqual([
+    1, 2, 3, 4,
+  ]);
 });

@@ -3,12 +3,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { DialogHost } from '@/components/overlay/DialogHost';
 import { palette } from '@/constants/palette';
 
 import { PeopleScreen } from '../people/PeopleScreen';
 import { Prefetch } from './Prefetch';
-import { SCENE_LAYOUTS } from './sceneLayouts';
+import { PAGE_SCENES, rootScene } from './scenes';
 import { Entries, PersonDetail, Settings, SHEETS, Summaries, Timeline } from './screens';
 import { TabBar } from './TabBar';
 import { WhenOpen } from './WhenOpen';
@@ -27,7 +26,6 @@ const SHEET_OPTIONS = {
 };
 const APP_TITLE = { enabled: false };
 
-const withDialogs = ({ children }) => <DialogHost>{children}</DialogHost>;
 const tabBar = (props) => (
   <WhenOpen>
     <TabBar {...props} />
@@ -42,16 +40,15 @@ const FirstPage = (props) => (
 );
 
 const PeopleStack = () => (
-  <Stack.Navigator screenOptions={NO_HEADER} {...SCENE_LAYOUTS}>
+  <Stack.Navigator screenOptions={NO_HEADER} {...PAGE_SCENES}>
     <Stack.Screen name="People" component={FirstPage} />
     <Stack.Screen name="PersonDetail" component={PersonDetail} />
     <Stack.Screen name="Timeline" component={Timeline} />
   </Stack.Navigator>
 );
 
-// No `freezeOnBlur`: it suspends hidden tabs, and React was seen to render without end with it on.
 const Tabs = () => (
-  <Tab.Navigator screenOptions={NO_HEADER} {...SCENE_LAYOUTS} tabBar={tabBar}>
+  <Tab.Navigator screenOptions={NO_HEADER} {...PAGE_SCENES} tabBar={tabBar}>
     <Tab.Screen name="PeopleTab" component={PeopleStack} />
     <Tab.Screen name="Entries" component={Entries} />
     <Tab.Screen name="Summaries" component={Summaries} />
@@ -62,7 +59,7 @@ const Tabs = () => (
 export function Navigation() {
   return (
     <NavigationContainer theme={THEME} documentTitle={APP_TITLE}>
-      <Root.Navigator screenOptions={NO_HEADER} screenLayout={withDialogs}>
+      <Root.Navigator screenOptions={NO_HEADER} screenLayout={rootScene}>
         <Root.Screen name="Tabs" component={Tabs} />
         <Root.Group screenOptions={SHEET_OPTIONS}>
           {Object.entries(SHEETS).map(([name, component]) => (

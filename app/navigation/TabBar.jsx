@@ -1,16 +1,14 @@
 // The foot of the app: the latest notice, and the four tabs.
 import { StatusBar } from 'expo-status-bar';
-
 import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/Icon';
-import { TapShield } from '@/components/overlay/TapShield';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/taps/Touchable';
 import { palette } from '@/constants/palette';
-import { useDismissNotice } from '@/hooks/useChange';
+import { useDismissNotice } from '@/hooks/useNotices';
 import { useStores } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
@@ -68,8 +66,6 @@ export function TabBar({ state, navigation, insets }) {
           ))}
         </View>
       </View>
-      {/* Save and Confirm lie over this spot until the moment that a notice appears. */}
-      {notice && <TapShield key={`shield ${notice.key}`} />}
     </View>
   );
 }

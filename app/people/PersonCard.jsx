@@ -5,16 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Hint, Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/taps/Touchable';
 import { colorOfPerson } from '@/constants/palette';
 import { shared } from '@/constants/styles';
-import { useCanChange } from '@/hooks/useStores';
+import { useCanChange, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
 export const PersonCard = memo(function PersonCard({ person, unpaid }) {
   const navigation = useNavigation();
   const { t, format } = useWords();
   const canChange = useCanChange(person.id);
+  const takesTime = !useWhyNoTime(person.id);
   const { id: personId, name } = person;
   const about = [
     t(`role.${person.role}`),
@@ -41,9 +42,9 @@ export const PersonCard = memo(function PersonCard({ person, unpaid }) {
         </View>
         {!canChange && <Hint>{t('people.readOnly')}</Hint>}
       </Touchable>
-      {canChange && (!person.archived || unpaid.count > 0) && (
+      {canChange && (takesTime || unpaid.count > 0) && (
         <View style={styles.buttons}>
-          {!person.archived && (
+          {takesTime && (
             <Button
               pill
               icon="add"

@@ -11,8 +11,9 @@ import { Hint, Text } from '@/components/Text';
 import { TotalCard } from '@/components/TotalCard';
 import { colorOfPerson, palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
-import { useReview } from '@/hooks/useReview';
-import { useBook, useCanChange, usePerson } from '@/hooks/useStores';
+import { useReviewRows } from '@/hooks/useReviewRows';
+import { useSelection } from '@/hooks/useSelection';
+import { useBook, useCanChange, usePerson, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
 import { PersonGone } from './PersonGone';
@@ -49,14 +50,16 @@ export default function PersonDetailScreen({ navigation, route }) {
   const person = usePerson(personId);
   const totals = useBook().totals[personId];
   const canChange = useCanChange(personId);
+  const takesTime = !useWhyNoTime(personId);
   const [status, setStatus] = useState(isPayday ? 'unpaid' : 'all');
-  const review = useReview({ personId, status, ticksDue: isPayday });
+  const list = useReviewRows({ personId, status });
+  const selection = useSelection(list, { isPayday });
   if (!person) return <PersonGone />;
 
   const open = (screen) => () => navigation.navigate(screen, { personId });
   // On payday the room goes to the entries being paid.
-  const isPaying = isPayday && review.ticks !== null;
-  const canSelect = canChange && !review.ticks && review.rows.length > 0;
+  const isPaying = isPayday && selection.isOn;
+  const canSelect = canChange && !selection.isOn && list.rows.length > 0;
 
   return (
     <Page
@@ -75,7 +78,8 @@ export default function PersonDetailScreen({ navigation, route }) {
       }
     >
       <ReviewList
-        review={review}
+        list={list}
+        selection={selection}
         emptyText={t(`review.empty.${totals.all.count === 0 ? 'person' : status}`)}
         header={
           <>
@@ -92,7 +96,7 @@ export default function PersonDetailScreen({ navigation, route }) {
             <StatusFilter
               value={status}
               onChange={setStatus}
-              onSelect={canSelect && review.start}
+              onSelect={canSelect && selection.start}
             />
           </>
         }
@@ -106,7 +110,7 @@ export default function PersonDetailScreen({ navigation, route }) {
                 style={shared.grow}
                 onPress={open('Timeline')}
               />
-              {canChange && !person.archived && (
+              {takesTime && (
                 <Button
                   icon="add"
                   label={t('entry.logTime')}

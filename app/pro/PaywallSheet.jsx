@@ -9,7 +9,7 @@ import { Hint, Text } from '@/components/Text';
 import { Welcome } from '@/components/Welcome';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
-import { useNotify } from '@/hooks/useChange';
+import { useNotify } from '@/hooks/useNotices';
 import { useProducts, usePurchases } from '@/hooks/usePurchases';
 import { useStores } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';

@@ -9,7 +9,7 @@ import { Message } from '@/components/Message';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Hint } from '@/components/Text';
 import { shared } from '@/constants/styles';
-import { useClosingChange } from '@/hooks/useChange';
+import { useAction } from '@/hooks/useAction';
 import { useCurrency } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { compare } from '@/ledger/book';
@@ -31,7 +31,13 @@ export default function CurrencySheet({ navigation }) {
   const { t } = useWords();
   const current = useCurrency();
   const [query, setQuery] = useState('');
-  const { save, failure } = useClosingChange();
+  const { run, failure } = useAction({ isSheet: true });
+  const choose = (code) =>
+    run(() => ({
+      plan: chooseSetting('currency', code),
+      notice: () => t('notice.currency', { code }),
+      isFinal: true,
+    }));
   const sought = fold(query.trim());
   const rank = ({ code }) => (fold(code) === sought ? 0 : code === current ? 1 : 2);
   const found = CURRENCIES.filter(({ words }) => words.includes(sought)).sort(
@@ -57,11 +63,7 @@ export default function CurrencySheet({ navigation }) {
             testID={`currency-${code}`}
             chosen={code === current}
             style={{ justifyContent: 'flex-start' }}
-            onPress={() =>
-              save(chooseSetting('currency', code), t('notice.currency', { code }), {
-                canUndo: false,
-              })
-            }
+            onPress={() => choose(code)}
           />
         ))}
       </View>

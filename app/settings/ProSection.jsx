@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Message } from '@/components/Message';
 import { Hint } from '@/components/Text';
-import { useNotify } from '@/hooks/useChange';
+import { useNotify } from '@/hooks/useNotices';
 import { usePurchases } from '@/hooks/usePurchases';
 import { useIsPro, useLedger, useToday } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';

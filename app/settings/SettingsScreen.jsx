@@ -6,8 +6,8 @@ import { ChipGroup } from '@/components/Chip';
 import { Page } from '@/components/page/Page';
 import { Hint } from '@/components/Text';
 import { palette } from '@/constants/palette';
-import { useNotifyingFailure } from '@/hooks/useChange';
-import { useCurrency, useStores, useWeekStart } from '@/hooks/useStores';
+import { useAction } from '@/hooks/useAction';
+import { useCurrency, useWeekStart } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { chooseSetting } from '@/ledger/changes';
 import { WEEK_STARTS } from '@/ledger/records';
@@ -19,8 +19,7 @@ import { TestStoreSection } from './TestStoreSection';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useWords();
-  const { ledger } = useStores();
-  const notifyingFailure = useNotifyingFailure();
+  const { run } = useAction();
   const currency = useCurrency();
   const weekStart = useWeekStart();
 
@@ -46,7 +45,7 @@ export default function SettingsScreen({ navigation }) {
               testID: `week-${day}`,
             }))}
             value={weekStart}
-            onChange={notifyingFailure((day) => ledger.change(chooseSetting('weekStart', day)))}
+            onChange={(day) => run(() => ({ plan: chooseSetting('weekStart', day) }))}
           />
         </Section>
         <SyncSection />

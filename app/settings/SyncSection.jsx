@@ -3,8 +3,7 @@ import { Button } from '@/components/Button';
 import { Hint } from '@/components/Text';
 import { useLedger, useStores, useSyncState } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { dayOf } from '@/ledger/days';
-import { timeOf } from '@/ledger/shifts';
+import { presentAt } from '@/ledger/zones';
 
 import { Section } from './Section';
 
@@ -14,7 +13,8 @@ export function SyncSection() {
   const { phase, progress } = useSyncState();
   const count = useLedger((state) => state.unsentCount);
   const lastSyncAt = useLedger((state) => state.local.lastSyncAt);
-  const last = lastSyncAt && new Date(lastSyncAt);
+  const zone = useLedger((state) => state.present.zone);
+  const last = lastSyncAt && presentAt(Date.parse(lastSyncAt), zone);
 
   function status() {
     if (progress) return t('sync.progress', progress);
@@ -30,7 +30,7 @@ export function SyncSection() {
         <>
           <Hint testID="sync-last">
             {last
-              ? t('sync.last', { day: format.day(dayOf(last)), time: format.time(timeOf(last)) })
+              ? t('sync.last', { day: format.day(last.today), time: format.time(last.time) })
               : t('sync.never')}
           </Hint>
           {count > 0 && <Hint testID="sync-waiting">{t('sync.waiting', { count })}</Hint>}

@@ -2,10 +2,10 @@
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useAsk } from '@/hooks/useAsk';
-import { useChange, useNotifyingFailure } from '@/hooks/useChange';
+import { useAction } from '@/hooks/useAction';
 import { useBook, useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { canAddPerson, canChangePerson } from '@/ledger/access';
+import { canAddPerson, peopleTakingTime } from '@/ledger/access';
 import { discardStrays, moveStrays, restorePerson } from '@/ledger/changes';
 import { totalsOf } from '@/ledger/totals';
 
@@ -14,38 +14,38 @@ export function StrayBanner({ personId, entries }) {
   const book = useBook();
   const isPro = useIsPro();
   const ask = useAsk();
-  const change = useChange();
+  const { run } = useAction();
   // The purge leaves no name, and so nobody to restore.
   const { name } = book.records.get(personId);
   const { all, unpaid } = totalsOf(entries);
   const text = t('sync.strays', { count: all.count, name: name ?? t('sync.someone') });
 
-  const decide = useNotifyingFailure()(async () => {
-    const choice = (key, plan, options, kind) => ({
-      label: t(`sync.${key}`, options),
-      value: { plan, notice: t(`notice.${key}`, options) },
-      kind,
+  const decide = () =>
+    run(async () => {
+      const choice = (key, plan, options, kind) => ({
+        label: t(`sync.${key}`, options),
+        value: { plan, notice: () => t(`notice.${key}`, options), isFinal: true },
+        kind,
+      });
+      const others = peopleTakingTime(book, isPro);
+      return ask({
+        title: t('sync.straysTitle'),
+        figures: [
+          [format.dayRange(entries.at(-1).date, entries[0].date), format.tally(all)],
+          [t('status.unpaid'), format.money(unpaid.cents)],
+        ],
+        message: text,
+        choices: [
+          ...(name && canAddPerson(book, isPro)
+            ? [choice('restorePerson', restorePerson(personId), { name })]
+            : []),
+          ...others.map((other) =>
+            choice('moveStrays', moveStrays(personId, other.id), { name: other.name }),
+          ),
+          choice('discardStrays', discardStrays(personId), {}, 'danger'),
+        ],
+      });
     });
-    const others = book.people.filter(({ id }) => canChangePerson(book, isPro, id));
-    const answer = await ask({
-      title: t('sync.straysTitle'),
-      figures: [
-        [format.dayRange(entries.at(-1).date, entries[0].date), format.tally(all)],
-        [t('status.unpaid'), format.money(unpaid.cents)],
-      ],
-      message: text,
-      choices: [
-        ...(name && canAddPerson(book, isPro)
-          ? [choice('restorePerson', restorePerson(personId), { name })]
-          : []),
-        ...others.map((other) =>
-          choice('moveStrays', moveStrays(personId, other.id), { name: other.name }),
-        ),
-        choice('discardStrays', discardStrays(personId), {}, 'danger'),
-      ],
-    });
-    if (answer) await change(answer.plan, () => answer.notice, { canUndo: false });
-  });
 
   return (
     <Banner testID="strays" text={text}>

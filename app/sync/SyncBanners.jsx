@@ -3,7 +3,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useAsk } from '@/hooks/useAsk';
-import { useNotifyingFailure } from '@/hooks/useChange';
+import { useRemember } from '@/hooks/useAction';
 import { useBook, useLedger, useStores, useSyncState } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { entryIn, personIn } from '@/ledger/book';
@@ -13,10 +13,6 @@ import { StrayBanner } from './StrayBanner';
 
 const MOST_LISTED = 10;
 
-function useRemember() {
-  return useNotifyingFailure()(useStores().ledger.remember);
-}
-
 function AccountBanner({ hasRecords }) {
   const { t } = useWords();
   const { sync } = useStores();
@@ -25,7 +21,7 @@ function AccountBanner({ hasRecords }) {
   const remember = useRemember();
   const isDismissed = useLedger((state) => state.local.isBannerDismissed);
 
-  const agree = useNotifyingFailure()(async () => {
+  async function agree() {
     const choices = [{ label: t('sync.upload'), value: true }];
     if (
       await ask({
@@ -36,7 +32,7 @@ function AccountBanner({ hasRecords }) {
     ) {
       await sync.acceptAccount();
     }
-  });
+  }
 
   if (phase === 'otherAccount') {
     return (

@@ -4,7 +4,7 @@ import { Rect } from 'react-native-svg';
 
 import { StatusTag } from '@/components/StatusTag';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/taps/Touchable';
 import { palette } from '@/constants/palette';
 import { useWords } from '@/hooks/useWords';
 

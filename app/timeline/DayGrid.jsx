@@ -8,6 +8,7 @@ import Svg, { G } from 'react-native-svg';
 import { Hint, Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { PAGE_PADDING, shared } from '@/constants/styles';
+import { useLedger } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { draftEntry } from '@/ledger/drafts';
 import { attempt } from '@/ledger/refusal';
@@ -22,10 +23,10 @@ import { useSpanGesture } from './useSpanGesture';
 
 const LEAD_IN_MINUTES = 60;
 
-function describeSpan(span, date, rateCents, { format, explain }) {
+function describeSpan(span, date, rateCents, zone, { format, explain }) {
   if (span.from === span.to) return format.time(timeAt(span.from));
   const { value, refusal } = attempt(() =>
-    draftEntry({ date, shift: shiftOfSpan(span), rateCents }, date),
+    draftEntry({ date, shift: shiftOfSpan(span), rateCents }, { today: date, zone }),
   );
   return refusal ? explain(refusal) : `${format.shift(value)} · ${format.money(value.amountCents)}`;
 }
@@ -40,6 +41,7 @@ export function DayGrid({
   onSelect,
 }) {
   const words = useWords();
+  const zone = useLedger((state) => state.present.zone);
   const scroller = useAnimatedRef();
   const { width } = useWindowDimensions();
   const [viewHeight, setViewHeight] = useState(0);
@@ -93,7 +95,7 @@ export function DayGrid({
               maxFontSizeMultiplier={1.5}
               style={shared.centred}
             >
-              {describeSpan(span, day, rateCents, words)}
+              {describeSpan(span, day, rateCents, zone, words)}
             </Text>
           </View>
         )}

@@ -6,7 +6,7 @@ import { palette } from '@/constants/palette';
 import { fonts } from '@/constants/styles';
 import { useLedger } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { minuteOf, timeAt, timeOf } from '@/ledger/shifts';
+import { minuteOf, timeAt } from '@/ledger/shifts';
 
 import { LABELS_WIDTH, POINTS_PER_MINUTE } from './scale';
 
@@ -35,7 +35,7 @@ export const HourLines = memo(function HourLines() {
 });
 
 export function NowLine({ day }) {
-  const time = useLedger(({ today, now }) => today === day && timeOf(now));
+  const time = useLedger(({ present }) => present.today === day && present.time);
   if (!time) return null;
   const y = minuteOf(time) * POINTS_PER_MINUTE;
   return (

@@ -8,7 +8,7 @@ import { Page } from '@/components/page/Page';
 import { Stepper } from '@/components/Stepper';
 import { PAGE_PADDING, shared } from '@/constants/styles';
 import { palette } from '@/constants/palette';
-import { useBook, useCanChange, usePerson, useToday } from '@/hooks/useStores';
+import { useBook, usePerson, useToday, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { addDays, checkLoggableDay, EARLIEST_DAY, lastLoggableDay } from '@/ledger/days';
 import { usualStartMinute } from '@/ledger/habits';
@@ -25,7 +25,7 @@ export default function TimelineScreen({ navigation, route }) {
   const book = useBook();
   const today = useToday();
   const person = usePerson(personId);
-  const canChange = useCanChange(personId);
+  const whyNoTime = useWhyNoTime(personId);
   const [{ day, typed }, setDay] = useState({ day: today, typed: today });
   if (!person) return <PersonGone />;
 
@@ -38,8 +38,7 @@ export default function TimelineScreen({ navigation, route }) {
     navigation.navigate('Entry', { personId, date: day, shift: shiftOfSpan(span) });
 
   function whyLocked() {
-    if (!canChange) return t('refusal.readOnly');
-    if (person.archived) return t('refusal.archived');
+    if (whyNoTime) return t(`refusal.${whyNoTime}`);
     return typed === day ? undefined : explain(refusalOf(typed));
   }
 

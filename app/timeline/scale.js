@@ -1,6 +1,6 @@
 // The timeline's measures, in points.
 import { TARGET_SIZE } from '@/constants/styles';
-import { DAY_MINUTES } from '@/ledger/shifts';
+import { DAY_MINUTES } from '@/ledger/days';
 
 export const POINTS_PER_MINUTE = 1;
 export const GRID_HEIGHT = DAY_MINUTES * POINTS_PER_MINUTE;

@@ -9,9 +9,10 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DAY_MINUTES } from '@/ledger/shifts';
+import { claimTap } from '@/components/taps/lastTap';
+import { DAY_MINUTES } from '@/ledger/days';
 import { hourFrom, STEP_MINUTES } from '@/ledger/timeline';
-import { feelTick } from '@/services/haptics';
+import { feelStep } from '@/services/haptics';
 
 import { GRID_HEIGHT, GRID_MARGIN, POINTS_PER_MINUTE } from './scale';
 
@@ -35,12 +36,14 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
   const [span, setSpan] = useState(null);
 
   const { gesture, follow } = useMemo(() => {
-    function tick(next) {
+    function showSpan(next) {
       setSpan(next);
-      if (next) feelTick();
+      if (next) feelStep();
     }
     const finish = ({ from, to }) => onSelect(from === to ? hourFrom(from) : { from, to });
-    const tapAt = (y) => onSelect(hourFrom(y / POINTS_PER_MINUTE));
+    function tapAt(y, pageX, pageY) {
+      if (claimTap({ pageX, pageY })) onSelect(hourFrom(y / POINTS_PER_MINUTE));
+    }
 
     function follow(scrolled) {
       'worklet';
@@ -50,7 +53,7 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
       const last = liveSpan.get();
       if (last !== null && last.from === next.from && last.to === next.to) return;
       liveSpan.set(next);
-      scheduleOnRN(tick, next);
+      scheduleOnRN(showSpan, next);
     }
 
     function moveTo(event) {
@@ -73,7 +76,7 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
           'worklet';
           const last = liveSpan.get();
           liveSpan.set(null);
-          scheduleOnRN(tick, null);
+          scheduleOnRN(showSpan, null);
           if (isReleased) scheduleOnRN(finish, last);
         });
 
@@ -90,7 +93,7 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
       .maxDistance(10)
       .onEnd((event, isTap) => {
         'worklet';
-        if (isTap) scheduleOnRN(tapAt, event.y);
+        if (isTap) scheduleOnRN(tapAt, event.y, event.absoluteX, event.absoluteY);
       });
     return { gesture: Gesture.Race(mouse, hold, tap), follow };
   }, [isEnabled, onSelect, origin, moved, liveSpan, scrollY]);

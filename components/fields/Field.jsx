@@ -11,10 +11,10 @@ import { Text } from '../Text';
 export function Field({ label, error, isFocused, style, children }) {
   const { reveal, setFocused } = use(RevealContext);
   const view = useRef(null);
-  const hasError = Boolean(error);
+  const revealKey = error?.revealKey;
   useEffect(() => {
-    if (hasError) reveal(view.current);
-  }, [hasError, reveal]);
+    if (revealKey) reveal(view.current);
+  }, [revealKey, reveal]);
   useEffect(() => {
     if (!isFocused) return undefined;
     setFocused(view.current);

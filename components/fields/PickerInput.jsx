@@ -3,17 +3,17 @@ import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 import { useToday } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { dayOf, EARLIEST_DAY, noonOf } from '@/ledger/days';
+import { EARLIEST_DAY } from '@/ledger/days';
 import { DEFAULT_START } from '@/ledger/habits';
 
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../taps/Touchable';
 import { useSystemPicker } from './useSystemPicker';
 
-// Times are picked in UTC. No clock change skips one there, and Hermes and the picker, which can
-// disagree about a zone's past offsets, cannot disagree about it.
-const timeOptions = (time) => ({ value: new Date(`2020-01-15T${time}:00Z`), timeZoneName: 'UTC' });
-const pickedTime = (moment) => moment.toISOString().slice(11, 16);
+// Days and times are picked in UTC. No clock change skips a time there, and Hermes and the picker,
+// which can disagree about the device's zone, cannot disagree about it.
+const momentOf = (day, time = '12:00') => new Date(`${day}T${time}:00Z`);
+const ANY_DAY = '2020-01-15';
 
 /** `mode` is date or time. An empty time opens at `startAt`. */
 export function PickerInput({
@@ -36,12 +36,15 @@ export function PickerInput({
   function open() {
     const options = isDate
       ? {
-          value: noonOf(value || today),
-          minimumDate: noonOf(EARLIEST_DAY),
-          maximumDate: max && noonOf(max),
+          value: momentOf(value || today),
+          minimumDate: momentOf(EARLIEST_DAY),
+          maximumDate: max && momentOf(max),
         }
-      : timeOptions(value || startAt || DEFAULT_START);
-    pick(label, { mode, ...options }, (picked) => onChange((isDate ? dayOf : pickedTime)(picked)));
+      : { value: momentOf(ANY_DAY, value || startAt || DEFAULT_START) };
+    pick(label, { mode, timeZoneName: 'UTC', ...options }, (picked) => {
+      const text = picked.toISOString();
+      onChange(isDate ? text.slice(0, 10) : text.slice(11, 16));
+    });
   }
 
   return (

@@ -5,15 +5,18 @@ import { StyleSheet } from 'react-native';
 
 import { palette } from '@/constants/palette';
 import { useAsk } from '@/hooks/useAsk';
+import { useStores } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
 function Picker({ onTurn, ...options }) {
   const [value, setValue] = useState(options.value);
+  const { region } = useStores();
   return (
     <DateTimePicker
       {...options}
       value={value}
       display={options.mode === 'date' ? 'inline' : 'spinner'}
+      locale={options.mode === 'date' ? region.dateLocale : undefined}
       themeVariant="light"
       accentColor={palette.action}
       style={styles.picker}

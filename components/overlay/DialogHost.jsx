@@ -8,11 +8,12 @@ import { useWords } from '@/hooks/useWords';
 
 import { Button } from '../Button';
 import { Figures } from '../Figures';
+import { Message } from '../Message';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 import { UnderDialog } from './UnderDialog';
 
-function Dialog({ title, figures, message, body, choices, cancelLabel, onAnswer }) {
+function Dialog({ title, hasChanged, figures, message, body, choices, cancelLabel, onAnswer }) {
   const { t } = useWords();
   const buttons = (
     <>
@@ -37,6 +38,7 @@ function Dialog({ title, figures, message, body, choices, cancelLabel, onAnswer 
   const isShort = choices.length < 2;
   return (
     <Sheet title={title} onClose={() => onAnswer()} footer={isShort && buttons}>
+      {hasChanged && <Message testID="changed" text={t('review.changed')} />}
       {figures && <Figures rows={figures} />}
       {message && <Text testID="dialog-message">{message}</Text>}
       {body}

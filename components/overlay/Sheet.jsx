@@ -9,12 +9,11 @@ import { shared, TARGET_SIZE } from '@/constants/styles';
 import { useWords } from '@/hooks/useWords';
 
 import { IconButton } from '../Button';
+import { claimTap } from '../taps/lastTap';
 import { Heading } from '../Text';
-
 import { Layer } from './Layer';
 import { useSheetFocus } from './sheetFocus';
 import { SlideUp } from './SlideUp';
-import { TapShield } from './TapShield';
 import { RevealContext, useReveal } from './useReveal';
 
 const PADDING = 24;
@@ -37,7 +36,7 @@ export function Sheet({ title, onClose, tall, summary, footer, children }) {
       >
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={({ nativeEvent }) => claimTap(nativeEvent) && onClose()}
           style={{ flexGrow: tall ? 0 : 1, height: insets.top + 12 }}
         />
         <SlideUp style={[styles.sheet, tall && shared.fill, { paddingBottom: insets.bottom + 12 }]}>
@@ -73,7 +72,6 @@ export function Sheet({ title, onClose, tall, summary, footer, children }) {
           {footer && <View style={styles.footer}>{footer}</View>}
         </SlideUp>
       </KeyboardAvoidingView>
-      <TapShield />
     </Layer>
   );
 }

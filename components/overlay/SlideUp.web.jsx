@@ -1,9 +1,10 @@
-// The browser has no native driver, so there the slide is a CSS animation.
+// In the browser the slide is a CSS animation.
 import { StyleSheet, View } from 'react-native';
 
+import { allowsMotion } from '@/services/motion';
+
 export function SlideUp({ style, children }) {
-  const isReduced = matchMedia('(prefers-reduced-motion: reduce)').matches;
-  return <View style={[style, !isReduced && styles.slide]}>{children}</View>;
+  return <View style={[style, allowsMotion() && styles.slide]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

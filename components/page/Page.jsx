@@ -1,6 +1,5 @@
 // A full page: clear of the status bar, with a title and, below the top of a tab, a way back.
 import { useNavigation } from '@react-navigation/native';
-import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +9,7 @@ import { useWords } from '@/hooks/useWords';
 
 import { IconButton } from '../Button';
 import { Heading } from '../Text';
-import { OnShow } from './OnShow';
+import { useIsUndrawn } from './useIsUndrawn';
 
 // The header does not scroll, so a long name in it must leave the page its room.
 const LONG_TITLE = 16;
@@ -20,7 +19,7 @@ export function Page({ title, titleColor, hasBack, action, color = palette.page,
   const { t } = useWords();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
-  if (!use(OnShow)) return null;
+  if (useIsUndrawn()) return null;
   return (
     <View
       role="main"

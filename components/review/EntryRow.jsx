@@ -11,13 +11,15 @@ import { flagsOf } from '@/ledger/flags';
 
 import { IconButton } from '../Button';
 import { EntryFacts } from '../EntryFacts';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../taps/Touchable';
 import { Tick } from './Tick';
 
 const Facts = memo(function Facts({ entry, showsName }) {
   const person = usePerson(entry.personId);
   const flags = useLedger(
-    useShallow(({ book, today, local }) => flagsOf(book, entry, today, local.unpaidBySync)),
+    useShallow(({ book, present, local }) =>
+      flagsOf(book, entry, present.today, local.unpaidBySync),
+    ),
   );
   return (
     <EntryFacts
@@ -43,12 +45,14 @@ export const EntryRow = memo(function EntryRow({
   const open = () => onOpen(entry);
   const behaviour = isSelecting
     ? { role: 'checkbox', 'aria-checked': isTicked, disabled: !canTick, onPress: toggle }
-    : { onPress: open, onLongPress: canTick ? toggle : undefined };
+    : { onPress: open };
   return (
     <View style={[styles.card, { backgroundColor: palette[entry.status] }]}>
       <Touchable
         testID="entry-row"
         style={[styles.body, isSelecting && styles.selecting]}
+        // Also while selecting: were it dropped during the hold, the release would count as a tap.
+        onLongPress={canTick ? toggle : undefined}
         {...behaviour}
       >
         {isSelecting && <Tick isTicked={isTicked} isLocked={!canTick} />}

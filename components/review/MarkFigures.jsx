@@ -6,7 +6,7 @@ import { shared } from '@/constants/styles';
 import { useBook, useLedger, useToday } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { countFlags } from '@/ledger/flags';
-import { byPerson, owedTo, totalsOf } from '@/ledger/totals';
+import { byPerson, owedAfter, totalsOf } from '@/ledger/totals';
 
 import { Figures } from '../Figures';
 import { Message } from '../Message';
@@ -26,7 +26,10 @@ export function MarkFigures({ entries, status }) {
   const groups = byPerson(entries);
   const people = book.people.filter(({ id }) => groups.has(id));
   const days = [...new Set(entries.map((entry) => entry.date))].sort();
-  const owed = owedTo(book, people) + (status === 'paid' ? -all.cents : all.cents);
+  const owed = owedAfter(
+    book,
+    entries.map((entry) => ({ ...entry, status })),
+  );
   const subtotals = people.map(({ id, name }) => [
     name,
     format.money(totalsOf(groups.get(id)).all.cents),

@@ -19,37 +19,37 @@ const KEEP_OFFSET = { disabled: true };
 // A screenful in one pass: each pass costs a layout.
 const FIRST_DRAW = { initialDrawBatchSize: 7 };
 
-/** `review` is from `useReview`. `bar` is shown at the foot when not selecting. */
-export function ReviewList({ review, header, emptyText, bar }) {
+/** `list` is from `useReviewRows`. `bar` is shown at the foot when not selecting. */
+export function ReviewList({ list, selection, header, emptyText, bar }) {
   const navigation = useNavigation();
   const open = useCallback(
     (entry) => navigation.navigate('Entry', { entryId: entry.id }),
     [navigation],
   );
-  const { ticks, isForOnePerson } = review;
+  const { isForOnePerson } = list;
 
   function renderWeek(week) {
-    const entries = ticks ? review.tickableIn(week) : [];
+    const entries = selection.isOn ? selection.tickableIn(week) : [];
     return (
       <WeekHeader
         week={week}
         showsDays={isForOnePerson}
-        isTicked={entries.every(({ id }) => ticks.has(id))}
-        onToggle={entries.length > 0 ? () => review.toggle(entries) : undefined}
+        isTicked={entries.every(selection.isTicked)}
+        onToggle={entries.length > 0 ? () => selection.toggle(entries) : undefined}
       />
     );
   }
 
   function renderEntry(entry) {
-    const canTick = review.canTick(entry);
+    const canTick = selection.canTick(entry);
     return (
       <EntryRow
         entry={entry}
         showsName={!isForOnePerson}
-        isSelecting={ticks !== null}
-        isTicked={canTick && Boolean(ticks?.has(entry.id))}
+        isSelecting={selection.isOn}
+        isTicked={selection.isTicked(entry)}
         canTick={canTick}
-        onToggle={review.toggle}
+        onToggle={selection.toggle}
         onOpen={open}
       />
     );
@@ -59,11 +59,11 @@ export function ReviewList({ review, header, emptyText, bar }) {
     <>
       <FlashList
         testID="entry-list"
-        data={review.rows}
+        data={list.rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={({ item }) => (typeOf(item) === 'week' ? renderWeek(item) : renderEntry(item))}
-        onEndReached={review.showMore}
+        onEndReached={list.showMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={KEEP_OFFSET}
         overrideProps={FIRST_DRAW}
@@ -76,7 +76,7 @@ export function ReviewList({ review, header, emptyText, bar }) {
           </Text>
         }
       />
-      {ticks ? <SelectionBar review={review} /> : bar}
+      {selection.isOn ? <SelectionBar selection={selection} /> : bar}
     </>
   );
 }

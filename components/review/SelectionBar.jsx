@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useDismissNotice } from '@/hooks/useChange';
+import { useMarking } from '@/hooks/useMarking';
 import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { needsRepricing } from '@/ledger/flags';
@@ -16,20 +16,20 @@ import { Button, IconButton } from '../Button';
 import { Message } from '../Message';
 import { ActionBar } from '../page/Page';
 import { Hint, Text } from '../Text';
-import { useSelectionActions } from './useSelectionActions';
+import { useMarkQuestions } from './useMarkQuestions';
 
-export function SelectionBar({ review }) {
+export function SelectionBar({ selection }) {
   const { t, format } = useWords();
   const book = useBook();
-  const actions = useSelectionActions(review);
-  useBackButton(review.stop, useIsFocused());
-  const dismissNotice = useDismissNotice();
-  useEffect(() => {
-    // The search box's keyboard would cover this bar, and an older Undo would seem to belong to it.
-    Keyboard.dismiss();
-    dismissNotice();
-  }, [dismissNotice]);
-  const { paid, unpaid, all } = totalsOf(review.ticked);
+  const actions = useMarking({
+    entriesIn: selection.tickedIn,
+    questions: useMarkQuestions(),
+    onMarked: selection.stop,
+  });
+  useBackButton(selection.stop, useIsFocused());
+  // The search box's keyboard would cover this bar.
+  useEffect(() => Keyboard.dismiss(), []);
+  const { paid, unpaid, all } = totalsOf(selection.ticked);
   useAnnouncement(`${format.money(all.cents)}, ${format.tally(all)}`);
   const isMixed = paid.count > 0 && unpaid.count > 0;
 
@@ -55,7 +55,7 @@ export function SelectionBar({ review }) {
           testID="stop-selecting"
           icon="close"
           style={styles.stop}
-          onPress={review.stop}
+          onPress={selection.stop}
         />
         <View style={[shared.fill, shared.spread]}>
           <View accessible role="status" style={shared.shrink}>
@@ -69,19 +69,19 @@ export function SelectionBar({ review }) {
             kind="link"
             label={t('review.selectAll')}
             testID="select-all"
-            onPress={review.selectAll}
+            onPress={selection.selectAll}
           />
         </View>
       </View>
-      {review.skipped > 0 && (
+      {selection.skipped > 0 && (
         <Message
           kind="info"
           testID="skipped"
-          text={t('review.skipped', { count: review.skipped })}
+          text={t('review.skipped', { count: selection.skipped })}
         />
       )}
       <View style={shared.wrap}>
-        {review.ticked.some((entry) => needsRepricing(entry, book)) && (
+        {selection.ticked.some((entry) => needsRepricing(entry, book)) && (
           <Button
             kind="plain"
             label={t('review.useRate')}

@@ -7,7 +7,7 @@ import { useWords } from '@/hooks/useWords';
 import { daysFrom } from '@/ledger/days';
 
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../taps/Touchable';
 import { Tick } from './Tick';
 
 function DayDots({ days, worked }) {

@@ -1,9 +1,5 @@
-// Why the stored ledger could not be opened.
+// Why the stored ledger could not be opened or written.
+import { ServiceFailure } from '../failure';
 
-/** `code` is 'unreadable' (Retry may help), 'relaunch', 'damaged', 'lost' or 'newer'. */
-export class StorageFailure extends Error {
-  constructor(code, cause) {
-    super(`The stored ledger did not open: ${code}`, { cause });
-    this.code = code;
-  }
-}
+/** `code` is unreadable (Retry may help), relaunch, damaged, lost, newer or unwritable. */
+export class StorageFailure extends ServiceFailure {}

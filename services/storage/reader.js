@@ -24,8 +24,8 @@ function replay(heads, values) {
 export function createReader({ keyValue, marker }) {
   let firstListed;
 
-  async function read() {
-    const listed = await keyValue.getAllKeys();
+  return async function read() {
+    const listed = await keyValue.getAllKeys().catch(StorageFailure.as('unreadable'));
     firstListed ??= listed;
     // iOS forgets a key that it failed to read until the next launch, so a retry could otherwise
     // succeed without the latest commits.
@@ -34,16 +34,15 @@ export function createReader({ keyValue, marker }) {
 
     const { heads, needed, ...survey } = surveyKeys(listed);
     if (heads.length === 0 && marker.exists()) throw new StorageFailure('lost');
-    const values = new Map(needed.length > 0 ? await keyValue.multiGet(needed) : []);
+    const values = new Map(
+      needed.length > 0
+        ? await keyValue.multiGet(needed).catch(StorageFailure.as('unreadable'))
+        : [],
+    );
     try {
       return { ...survey, needed, ...replay(heads, values) };
     } catch (error) {
       throw new StorageFailure('damaged', error);
     }
-  }
-
-  return () =>
-    read().catch((error) => {
-      throw error instanceof StorageFailure ? error : new StorageFailure('unreadable', error);
-    });
+  };
 }

@@ -1,6 +1,7 @@
 // Writes slices so that they count whole or not at all: parts first, and last the head that names them.
 import { Mutex } from 'async-mutex';
 
+import { StorageFailure } from './failure';
 import { partKeys } from './keys';
 import { encodeSlice } from './slices';
 
@@ -12,7 +13,7 @@ export function createWriter(keyValue, litter) {
 
   async function sweep() {
     if (unwanted.length === 0) return;
-    await keyValue.multiRemove(unwanted);
+    await keyValue.multiRemove(unwanted).catch(StorageFailure.as('unwritable'));
     unwanted = [];
   }
 
@@ -31,7 +32,7 @@ export function createWriter(keyValue, litter) {
         try {
           await sweep();
           const slice = key === head ? { ...slices[index], parts } : slices[index];
-          await keyValue.setItem(key, encodeSlice(slice));
+          await keyValue.setItem(key, encodeSlice(slice)).catch(StorageFailure.as('unwritable'));
         } catch (error) {
           // iOS keeps a failed write in memory, and the next write would make it durable.
           await discard(keys.slice(0, index + 1));

@@ -2,7 +2,6 @@
 // or bad file holds up the others.
 import pTimeout from 'p-timeout';
 
-import { SyncRefusal } from './failure';
 import { decodeFile, MAX_FILE_BYTES } from './fileFormat';
 
 const BATCH_MS = 5000;
@@ -24,7 +23,7 @@ export function createBatchReader(files) {
       const text = await pTimeout(reading, { milliseconds: READ_MS, fallback: () => null });
       return text === null ? { isComing: true } : { records: decodeFile(text) };
     } catch (error) {
-      if (error instanceof SyncRefusal) throw error;
+      if (error.code === 'unavailable') throw error;
       return { isComing: false };
     }
   }

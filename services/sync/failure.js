@@ -1,9 +1,5 @@
-// The two refusals of a SyncStore that the user is told about. Any other error is just retried.
+// Why a call to a SyncStore did not succeed.
+import { ServiceFailure } from '../failure';
 
-/** `code` is 'unavailable' (no account, or a write failed) or 'otherAccount'. */
-export class SyncRefusal extends Error {
-  constructor(code, cause) {
-    super(`Sync stopped: ${code}`, { cause });
-    this.code = code;
-  }
-}
+/** `code` is unavailable (no account, or a write failed), otherAccount, or failed. */
+export class SyncFailure extends ServiceFailure {}

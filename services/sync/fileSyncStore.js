@@ -3,7 +3,7 @@
 import { afterPurge } from '@/ledger/purge';
 
 import { createBatchReader } from './batchReader';
-import { SyncRefusal } from './failure';
+import { SyncFailure } from './failure';
 import {
   encodeFile,
   isMarkerName,
@@ -22,10 +22,10 @@ export function createFileSyncStore({ files, newId }) {
 
   /** Lists the folder, unless it is not the account's that `token` came from. */
   async function listOwn(token) {
-    if (!(await files.available())) throw new SyncRefusal('unavailable');
+    if (!(await files.available())) throw new SyncFailure('unavailable');
     const names = await files.list();
     if (token.size > 0 && !names.some((name) => isMarkerName(name) && token.has(name))) {
-      throw new SyncRefusal('otherAccount');
+      throw new SyncFailure('otherAccount');
     }
     return names;
   }
@@ -34,7 +34,7 @@ export function createFileSyncStore({ files, newId }) {
     // Checked before every file, since the account can change at any moment.
     await listOwn(token);
     await files.write(name, encodeFile(records)).catch((error) => {
-      throw new SyncRefusal('unavailable', error);
+      throw new SyncFailure('unavailable', error);
     });
   }
 

@@ -2,14 +2,14 @@
 // talks to Google Drive.
 import { CloudStorage, CloudStorageErrorCode, CloudStorageScope } from 'react-native-cloud-storage';
 
-import { SyncRefusal } from './failure';
+import { SyncFailure } from './failure';
 
 const SCOPE = CloudStorageScope.AppData;
 const PLACEHOLDER = /^\.(.+)\.icloud$/;
 
 function rethrow(error) {
   const isSignedOut = error.code === CloudStorageErrorCode.DIRECTORY_NOT_FOUND;
-  throw isSignedOut ? new SyncRefusal('unavailable', error) : error;
+  throw new SyncFailure(isSignedOut ? 'unavailable' : 'failed', error);
 }
 
 export function createICloudFiles(cloud = CloudStorage) {

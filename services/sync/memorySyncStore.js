@@ -1,5 +1,5 @@
 // The SyncStore in memory, which can be set to succeed, fail or delay.
-import { SyncRefusal } from './failure';
+import { SyncFailure } from './failure';
 import { createFileSyncStore } from './fileSyncStore';
 
 let lastId = 0;
@@ -26,8 +26,7 @@ export function createMemorySyncStore(folder = new Map()) {
     async (...args) => {
       const { failWith, delayMs } = behaviour;
       if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
-      if (failWith === 'unavailable') throw new SyncRefusal(failWith);
-      if (failWith) throw new Error('The store was set to fail');
+      if (failWith) throw new SyncFailure(failWith);
       return call(...args);
     };
 

@@ -59,6 +59,29 @@ export const people = [
     },
   },
   {
+    name: 'without Pro, Undo brings back the first of two people',
+    records: [ana, ben, ...work],
+    async run(user) {
+      await editAna(user);
+      await user.tap('person-delete');
+      await user.tap('confirm');
+      await user.tap('undo');
+      await user.sees('person-row', /Ana.*\$75\.00/);
+    },
+  },
+  {
+    name: 'starting to select leaves the Undo of a deletion',
+    records: [ana, ...work],
+    async run(user) {
+      await user.tap('person-row');
+      await user.tap('entry-row', '$50.00');
+      await user.tap('entry-delete');
+      await user.tap('select-entries');
+      await user.tap('undo');
+      await user.reads('unpaid-amount', '$75.00');
+    },
+  },
+  {
     name: 'an archived person still counts and can be paid, but takes no new time',
     local: PRO,
     records: [ana, ben, ...work],

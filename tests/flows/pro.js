@@ -78,6 +78,8 @@ export const pro = [
       await selectAll(user);
       await user.reads('selected-total', '$25.00');
       await user.sees('skipped', 'Skipped 2 entries');
+      await user.choose('Ana');
+      await user.counts('skipped', 0);
     },
   },
   {

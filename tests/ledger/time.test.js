@@ -1,19 +1,19 @@
 import * as fc from 'fast-check';
 
-import { addDays, checkLoggableDay, dayOf, periodAround } from '@/ledger/days';
+import { addDays, checkLoggableDay, periodAround } from '@/ledger/days';
 import { draftEntry } from '@/ledger/drafts';
 import { readDuration } from '@/ledger/duration';
 import { attempt } from '@/ledger/refusal';
 import { clockChangeIn, endTimeAfter, timeAt } from '@/ledger/shifts';
 import { summarise } from '@/ledger/summary';
+import { presentAt } from '@/ledger/zones';
 import { createFormats } from '@/locales/formats';
 import { i18n } from '@/locales/i18n';
 
 import { bookOf, entry, person, refusalOf, SEEDED, shiftOf } from '../support/household';
-import { inZone } from '../support/zone';
 
-const draft = (date, when, original) =>
-  draftEntry({ date, shift: shiftOf(when), rateCents: 2500 }, date, original);
+const draftIn = (zone) => (date, when, original) =>
+  draftEntry({ date, shift: shiftOf(when), rateCents: 2500 }, { today: date, zone }, original);
 const formats = () =>
   createFormats({
     region: { dateLocale: 'en-US', uses24hourClock: true },
@@ -23,7 +23,7 @@ const formats = () =>
   });
 
 describe('in New York', () => {
-  inZone('America/New_York');
+  const draft = draftIn('America/New_York');
 
   test.each([
     ['2026-06-17', '22:00-01:30', 210, 8750, 0],
@@ -57,15 +57,15 @@ describe('in New York', () => {
   });
 
   test('a length is kept across a clock change', () => {
-    expect(endTimeAfter('2026-10-31', '22:00', 540)).toBe('06:00');
+    expect(endTimeAfter('2026-10-31', '22:00', 540, 'America/New_York')).toBe('06:00');
   });
 });
 
 describe('in Los Angeles', () => {
-  inZone('America/Los_Angeles');
+  const draft = draftIn('America/Los_Angeles');
 
   test('at 18:30 it is still today, and seven days ahead is the limit', () => {
-    const today = dayOf(Date.parse('2026-08-02T01:30:00Z'));
+    const today = presentAt(Date.parse('2026-08-02T01:30:00Z'), 'America/Los_Angeles').today;
     expect(today).toBe('2026-08-01');
     expect(checkLoggableDay('2026-08-08', today)).toBe('2026-08-08');
     expect(refusalOf(() => checkLoggableDay('2026-08-09', today))).toBe('dayTooLate');
@@ -84,11 +84,15 @@ describe('in Los Angeles', () => {
 });
 
 describe('in Tokyo', () => {
-  inZone('Asia/Tokyo');
+  const draft = draftIn('Asia/Tokyo');
 
   test('that night has no clock change', () => {
     expect(draft('2026-10-31', '22:00-06:00')).toMatchObject({ minutes: 480, amountCents: 20_000 });
   });
+});
+
+test('Lord Howe Island’s clocks go back by half an hour', () => {
+  expect(draftIn('Australia/Lord_Howe')('2026-04-04', '20:00-08:00').minutes).toBe(750);
 });
 
 test.each([
@@ -147,7 +151,7 @@ describe.each([
   ['America/Santiago', ['2026-04-04', '2026-04-05', '2026-09-05', '2026-09-06']],
   ['Asia/Kathmandu', ['2026-06-17']],
 ])('in %s', (timeZone, days) => {
-  inZone(timeZone);
+  const draft = draftIn(timeZone);
 
   test('minutes equal a count of the minutes that a wall clock goes through', () => {
     const clock = new Intl.DateTimeFormat('sv-SE', {

@@ -3,7 +3,7 @@
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 import { createSyncCycle } from '@/store/syncCycle';
 
-import { launchLedger, plainContents } from '../support/ledgerFixtures';
+import { launchLedger, plainContents, rethrowBug } from '../support/ledgerFixtures';
 import { diskWith, emptyDisk } from '../support/fakeAsyncStorage';
 import device from './format-1/device.json';
 import expected from './format-1/expected.json';
@@ -23,7 +23,7 @@ test('format 1 in iCloud reaches a new device whole', async () => {
   const { ledger, journal } = launchLedger(emptyDisk(), { clock });
   await ledger.open();
   const syncStore = createMemorySyncStore(new Map(Object.entries(iCloud)));
-  await createSyncCycle({ ledger, syncStore }).run();
+  await createSyncCycle({ ledger, syncStore, reportBug: rethrowBug }).run();
   const sent = expected.records.filter(({ id }) => !expected.unsent.includes(id));
   expect(plainContents(await journal.open()).records).toEqual(sent);
 });

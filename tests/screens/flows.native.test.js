@@ -1,8 +1,5 @@
 import { FLOWS } from '../flows';
-import { inZone } from '../support/zone';
 import { openApp } from './nativeUser';
-
-inZone('America/New_York');
 
 describe.each(Object.entries(FLOWS))('%s', (group, flows) => {
   test.each(flows.map((flow) => [flow.name, flow]))(

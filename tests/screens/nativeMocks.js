@@ -41,10 +41,10 @@ jest.mock('expo-network', () => {
   };
 });
 jest.mock('expo-localization', () => ({
-  getLocales: () => [
+  getLocales: jest.fn(() => [
     { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD', decimalSeparator: '.' },
-  ],
-  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1 }],
+  ]),
+  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1, timeZone: 'America/New_York' }],
 }));
 jest.mock('@/services/crashReports');
 

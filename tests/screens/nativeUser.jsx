@@ -2,16 +2,16 @@
 import './nativeMocks';
 
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, userEvent, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
-import { AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
 import { App } from '@/app/App';
-
 import { createBilling } from '@/services/billing';
-import { deviceRegion } from '@/services/region';
+import { reportCrash } from '@/services/crashReports';
+import { deviceRegion, deviceTimeZone } from '@/services/region';
 import { createJournal } from '@/services/storage/journal';
 import { createStores } from '@/store/createStores';
 
@@ -43,6 +43,9 @@ function bareStrings(node, host) {
   );
 }
 
+// A slide's frames would be drawn outside `act`.
+beforeEach(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true));
+
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
 
 /** `fault` is `launchStorage`'s. The other options replace the device's services. */
@@ -59,6 +62,8 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
       syncStore: null,
       createBilling,
       clock: () => now,
+      timeZone: deviceTimeZone,
+      reportCrash,
       newId: randomUUID,
       region: deviceRegion(),
       ...services,
@@ -86,20 +91,21 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
       ),
     );
 
-  async function fire(node, ...event) {
-    fireEvent(await node, ...event);
+  /** `send` is a call of `userEvent`, which touches the screen and leaves the rest to Pressability. */
+  async function touch(node, send = userEvent.press) {
+    await send(await node);
     await settle();
     expect(bareStrings(view.root)).toEqual([]);
   }
 
   async function withPicker(id, use, close) {
-    await fire(reach(id), 'press');
+    await touch(reach(id));
     const isIos = Platform.OS === 'ios';
     const options = isIos
       ? (await find('ios-picker')).props
       : DateTimePickerAndroid.open.mock.lastCall[0];
     await act(async () => use(options));
-    if (isIos) await fire(reach(close), 'press');
+    if (isIos) await touch(reach(close));
   }
 
   const user = {
@@ -107,23 +113,19 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
     find,
     async tap(id, text) {
       user.taps += 1;
-      await fire(reach(id, text), 'press');
+      await touch(reach(id, text));
     },
-    choose: (name) => fire(view.getAllByRole('radio', { name }).at(-1), 'press'),
-    longPress: (id, text) => fire(reach(id, text), 'longPress'),
-    type: (id, value) => fire(reach(id), 'changeText', value),
+    choose: (name) => touch(view.getAllByRole('radio', { name }).at(-1)),
+    longPress: (id, text) =>
+      touch(reach(id, text), (node) => userEvent.longPress(node, { duration: 700 })),
+    type: (id, value) => touch(reach(id), (node) => fireEvent.changeText(node, value)),
     pick: (id, value) =>
       withPicker(
         id,
-        ({ mode, timeZoneName, onValueChange }) =>
-          onValueChange(
-            {},
-            new Date(
-              mode === 'date'
-                ? `${value}T12:00`
-                : `2020-01-15T${value}${timeZoneName === 'UTC' ? 'Z' : ''}`,
-            ),
-          ),
+        ({ mode, timeZoneName, onValueChange }) => {
+          expect(timeZoneName).toBe('UTC');
+          onValueChange({}, new Date(mode === 'date' ? `${value}T12:00Z` : `2020-01-15T${value}Z`));
+        },
         'confirm',
       ),
     picked: (id, expected) =>

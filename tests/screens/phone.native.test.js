@@ -12,10 +12,8 @@ import { reportCrash } from '@/services/crashReports';
 
 import { confirmPaid, saveEntry, selectAll } from '../flows/steps';
 import { entry, person, PRO } from '../support/household';
-import { inZone } from '../support/zone';
 import { openApp, settle } from './nativeUser';
 
-inZone('America/New_York');
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
@@ -73,9 +71,8 @@ test('a second tap on Buy does nothing', async () => {
     createBilling: () => ({ ...createClosedBilling(), getProducts, purchase }),
   });
   await user.tap('add-person');
-  const buy = await user.find('buy-lifetime');
-  fireEvent.press(buy);
-  fireEvent.press(buy);
+  await user.tap('buy-lifetime');
+  await user.tap('buy-lifetime');
   await user.sees('purchase-message', 'Waiting for the store');
   expect(purchase.mock.calls).toEqual([['life']]);
 });

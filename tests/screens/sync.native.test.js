@@ -12,10 +12,7 @@ import { confirmPaid, pickTimes, saveEntry } from '../flows/steps';
 import { shiftFor } from '../support/ledgerFixtures';
 import { createAccount, createFakeCloud } from '../support/fakeCloud';
 import { entry, NOW, person, TODAY } from '../support/household';
-import { inZone } from '../support/zone';
 import { openApp, settle } from './nativeUser';
-
-inZone('America/New_York');
 
 const ana = person('Ana');
 const shift = entry(ana, TODAY, '13:00-16:00');

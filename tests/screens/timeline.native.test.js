@@ -7,10 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { saveEntry } from '../flows/steps';
 import { entry, person, TODAY } from '../support/household';
-import { inZone } from '../support/zone';
 import { openApp, settle } from './nativeUser';
-
-inZone('America/New_York');
 
 const ana = person('Ana');
 

@@ -96,7 +96,7 @@ describe('a failed write', () => {
     const { ledger, book, stored } = await opened(disk, { fault });
     const [before, bookBefore] = [plainContents(stored), book()];
     const marking = markEntries(book().entries.slice(0, count), 'paid');
-    await expect(ledger.change(marking)).rejects.toThrow('AsyncStorage failed');
+    await expect(ledger.change(marking)).rejects.toMatchObject({ code: 'unwritable' });
     expect(plainContents(stored)).toEqual(before);
     expect(book()).toBe(bookBefore);
 

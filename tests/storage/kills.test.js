@@ -10,7 +10,7 @@ import {
   idOf,
   launchLedger,
   plainContents,
-  PRO,
+  LIFETIME,
   shiftFor,
   stubOf,
 } from '../support/ledgerFixtures';
@@ -103,7 +103,7 @@ async function killEverywhere(start, platform, act) {
 
 describe.each(['ios', 'android'])('on %s a kill leaves whole or absent', (platform) => {
   let seeded;
-  beforeAll(async () => (seeded = diskWith(await storedPairs(RECORDS, { entitlement: PRO }))));
+  beforeAll(async () => (seeded = diskWith(await storedPairs(RECORDS, { entitlement: LIFETIME }))));
 
   test.each(Object.keys(ACTIONS))('%s', (name) => killEverywhere(seeded, platform, ACTIONS[name]));
 

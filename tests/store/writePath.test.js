@@ -11,7 +11,8 @@ const [owed, paid, bens] = [
   entry(ana, TODAY, 120, PAID),
   entry(ben, TODAY, 60),
 ];
-const records = [ana, ben, retired, owed, paid, bens];
+const gone = person('Gone', { deleted: true });
+const records = [ana, ben, retired, owed, paid, bens, gone, entry(gone, TODAY, 60)];
 const NEW_PERSON = { name: 'Dee', role: 'tutor', rateCents: 3000, note: '' };
 
 async function expectRefusal(plan, code, local) {
@@ -30,6 +31,7 @@ test.each([
     'paidLocked',
   ],
   ['logging for an archived person', () => changes.logShifts(shiftFor(retired.id)), 'archived'],
+  ['moving strays to them', () => changes.moveStrays(gone.id, retired.id), 'archived'],
   [
     'one late day among several',
     () => changes.logShifts({ ...shiftFor(ana.id), dates: [TODAY, '2026-06-25'] }),
@@ -66,16 +68,17 @@ test.each([
   ['moving an entry from them', () => changes.editEntry(bens.id, shiftFor(ana.id)), 'readOnly'],
 ])('without Pro, %s is refused', (name, plan, code) => expectRefusal(plan, code));
 
-test('an archived person fills the free place, and Undo cannot bring back a second', async () => {
+test('an archived person fills the free place', async () => {
   const { ledger } = await openLedger([retired]);
   await expect(ledger.change(changes.addPerson(NEW_PERSON))).rejects.toMatchObject({
     code: 'freeLimit',
   });
-  const deletion = await ledger.change(changes.deletePerson(retired.id));
-  await ledger.change(changes.addPerson(NEW_PERSON));
-  await expect(ledger.change(changes.undoChange(deletion))).rejects.toMatchObject({
-    code: 'freeLimit',
-  });
+});
+
+test('without Pro, Undo still brings back the person just deleted, with their entries', async () => {
+  const { ledger, book } = await openLedger(records);
+  await ledger.change(changes.undoChange(await ledger.change(changes.deletePerson(ana.id))));
+  expect(book().totals[ana.id].all).toMatchObject({ count: 2, cents: 7500 });
 });
 
 test('of two people made in one instant, the lower id is the editable one', async () => {

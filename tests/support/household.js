@@ -3,12 +3,15 @@ import { openBook } from '@/ledger/book';
 import { amountFor } from '@/ledger/money';
 import { attempt } from '@/ledger/refusal';
 import { clockSpan } from '@/ledger/shifts';
+import { presentAt } from '@/ledger/zones';
 
 import { idOf } from './ledgerFixtures';
 
 /** A Wednesday evening in New York. */
 export const NOW = Date.parse('2026-06-17T18:00:00-04:00');
 export const TODAY = '2026-06-17';
+export const ZONE = 'America/New_York';
+export const PRESENT = presentAt(NOW, ZONE);
 
 let count = 0;
 

@@ -1,15 +1,17 @@
 // Seeded randomness, records and a launched ledger, for the storage and sync tests and the sync bench.
 import { amountFor } from '@/ledger/money';
+import { isBug } from '@/services/failure';
 import { createJournal } from '@/services/storage/journal';
 import { createLedgerStore } from '@/store/ledgerStore';
 
 import { launchStorage } from './fakeAsyncStorage';
 
-export const NOW = Date.parse('2026-06-15T12:00:00.000Z');
+/** Where the clock of these tests begins. */
+export const START = Date.parse('2026-06-15T12:00:00.000Z');
 export const DAY_MS = 86_400_000;
 export const stampAt = (moment) => new Date(moment).toISOString();
 
-export const PRO = { isPro: true, productType: 'lifetime', checkedAt: stampAt(NOW) };
+export const LIFETIME = { isPro: true, productType: 'lifetime', checkedAt: stampAt(START) };
 
 /** A repeatable source of chance (the Park-Miller generator). */
 export function createRandom(seed) {
@@ -27,7 +29,7 @@ export function createRandom(seed) {
 
 export const idOf = (number) => `00000000-0000-4000-8000-${number.toString(16).padStart(12, '0')}`;
 
-const common = { note: '', createdAt: stampAt(NOW), updatedAt: stampAt(NOW), deleted: false };
+const common = { note: '', createdAt: stampAt(START), updatedAt: stampAt(START), deleted: false };
 
 export const ANA = {
   id: idOf(0),
@@ -41,7 +43,7 @@ export const ANA = {
 export const entryOf = (number, fields) => ({
   id: idOf(number),
   personId: ANA.id,
-  date: stampAt(NOW - (number % 3650) * DAY_MS).slice(0, 10),
+  date: stampAt(START - (number % 3650) * DAY_MS).slice(0, 10),
   startTime: '13:00',
   endTime: '16:00',
   minutes: 180,
@@ -70,17 +72,27 @@ export const shiftFor = (personId, note = '') => ({
   note,
 });
 
+/** In place of the crash reporter, so that a bug fails its test. */
+export function rethrowBug(error) {
+  if (isBug(error)) throw error;
+}
+
 /**
  * Starts the real ledger store and journal on `disk`; `ledger.open()` is left to the caller.
  * Snapshots wait for `idle()`. The other options are `launchStorage`'s.
  */
-export function launchLedger(disk, { clock = () => NOW, newId, deviceCurrency, ...options } = {}) {
+export function launchLedger(
+  disk,
+  { clock = () => START, newId, deviceCurrency, ...options } = {},
+) {
   const storage = launchStorage(disk, options);
   const deferred = [];
   const journal = createJournal({ ...storage, defer: (task) => deferred.push(task) });
   const ledger = createLedgerStore({
     journal,
     clock,
+    timeZone: () => 'America/New_York',
+    reportBug: rethrowBug,
     newId: newId ?? createRandom(1).id,
     deviceCurrency: deviceCurrency ?? 'USD',
   });

@@ -3,18 +3,18 @@ import * as fc from 'fast-check';
 import { compareVersions, mergePulled } from '@/ledger/merge';
 import { stubsDue } from '@/ledger/purge';
 
-import { ANA, DAY_MS, entryOf, NOW, stampAt, stubOf } from '../support/ledgerFixtures';
+import { ANA, DAY_MS, entryOf, START, stampAt, stubOf } from '../support/ledgerFixtures';
 
-const at = (offset, fields) => entryOf(1, { updatedAt: stampAt(NOW + offset), ...fields });
+const at = (offset, fields) => entryOf(1, { updatedAt: stampAt(START + offset), ...fields });
 const currency = (offset, value, chosen) => ({
   id: 'currency',
   value,
   chosen,
-  updatedAt: stampAt(NOW + offset),
+  updatedAt: stampAt(START + offset),
 });
 const ID = at(0).id;
 
-function merge(records, pulled, { queued = false, local = { lastSyncAt: stampAt(NOW) } } = {}) {
+function merge(records, pulled, { queued = false, local = { lastSyncAt: stampAt(START) } } = {}) {
   const stored = {
     records: new Map(records.map((record) => [record.id, record])),
     unsent: new Set(queued ? records.map(({ id }) => id) : []),
@@ -81,6 +81,28 @@ test('invalid values are skipped, and their neighbours kept', () => {
   expect(merge([], [...invalid, setting, at(0)]).records).toEqual([at(0)]);
 });
 
+test('a thirteenth month is skipped, also by an engine that reads it as January', () => {
+  const { Date: Strict } = global;
+  const lenient = (text) => text.replace?.('2027-13', '2028-01') ?? text;
+  global.Date = class extends Strict {
+    static parse = (text) => Strict.parse(lenient(text));
+    constructor(text) {
+      super(lenient(text));
+    }
+  };
+  try {
+    const invalid = [{ date: '2027-13-01' }, { updatedAt: '2027-13-01T00:00:00.000Z' }];
+    expect(
+      merge(
+        [],
+        invalid.map((fields) => at(0, fields)),
+      ).records,
+    ).toEqual([]);
+  } finally {
+    global.Date = Strict;
+  }
+});
+
 describe('the notice that a paid entry became unpaid', () => {
   const paid = (offset) => at(offset, { status: 'paid' });
   const noticeOf = (...args) => merge(...args).local.unpaidBySync;
@@ -104,6 +126,6 @@ describe('the notice that a paid entry became unpaid', () => {
 test('a tombstone is due for the purge at 30 days, and nothing else ever is', () => {
   const tombstone = entryOf(2, { deleted: true });
   const records = new Map([ANA, tombstone, stubOf(entryOf(3))].map((one) => [one.id, one]));
-  expect(stubsDue(records, NOW + 30 * DAY_MS - 1)).toEqual([]);
-  expect(stubsDue(records, NOW + 30 * DAY_MS)).toEqual([stubOf(tombstone)]);
+  expect(stubsDue(records, START + 30 * DAY_MS - 1)).toEqual([]);
+  expect(stubsDue(records, START + 30 * DAY_MS)).toEqual([stubOf(tombstone)]);
 });

@@ -1,5 +1,6 @@
 import * as changes from '@/ledger/changes';
 import { createDeviceSyncStore } from '@/services/sync';
+import { SyncFailure } from '@/services/sync/failure';
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 import { createSyncCycle } from '@/store/syncCycle';
 
@@ -10,15 +11,16 @@ import {
   entryOf,
   historyOf,
   launchLedger,
-  NOW,
+  START,
   shiftFor,
   stampAt,
   stubOf,
+  rethrowBug,
 } from '../support/ledgerFixtures';
 import { diskWith, pairsOn, storedPairs } from '../support/fakeAsyncStorage';
 import { createAccount, createFakeCloud } from '../support/fakeCloud';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW, doNotFake: ['setImmediate', 'nextTick'] }));
+beforeEach(() => jest.useFakeTimers({ now: START, doNotFake: ['setImmediate', 'nextTick'] }));
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const { id: newId } = createRandom(1);
@@ -27,7 +29,7 @@ async function appOn(syncStore, records = []) {
   const disk = diskWith(await storedPairs(records));
   const app = launchLedger(disk, { clock: () => Date.now(), newId });
   await app.ledger.open();
-  const cycle = createSyncCycle({ ledger: app.ledger, syncStore });
+  const cycle = createSyncCycle({ ledger: app.ledger, syncStore, reportBug: rethrowBug });
   const log = () => app.ledger.change(changes.logShifts(shiftFor(ANA.id)));
   const shown = [];
   cycle.state.subscribe((state) => shown.push(state));
@@ -59,7 +61,7 @@ describe('over the in-memory store', () => {
 
   test('a run empties the queue, and another device gets the same records', async () => {
     await app.run();
-    expect(app.now()).toMatchObject({ unsentCount: 0, local: { lastSyncAt: stampAt(NOW) } });
+    expect(app.now()).toMatchObject({ unsentCount: 0, local: { lastSyncAt: stampAt(START) } });
     expect(app.shown.map(({ phase }) => phase)).toContain('syncing');
     expect(app.phase()).toBe('idle');
     expect((await otherApp()).book().records).toEqual(app.book().records);
@@ -95,7 +97,7 @@ describe('over the in-memory store', () => {
     const times = [];
     const pull = jest.spyOn(store, 'pull').mockImplementation(async () => {
       times.push(Date.now());
-      throw new Error('no answer');
+      throw new SyncFailure('failed');
     });
     app.start();
     await app.run();
@@ -246,7 +248,7 @@ describe('over iCloud', () => {
     cloud.exchange();
     await pass(4000);
     expect(other.book().records).toEqual(app.book().records);
-    expect(other.now().local.lastSyncAt).toBe(stampAt(NOW + 6000));
+    expect(other.now().local.lastSyncAt).toBe(stampAt(START + 6000));
   });
 
   test('slow reads and one that never answers do not stop a download', async () => {

@@ -6,7 +6,7 @@ import {
   ANA,
   entryOf,
   historyOf,
-  NOW,
+  START,
   sortedRecords,
   stampAt,
   stubOf,
@@ -115,8 +115,8 @@ describe.each([
   });
 
   test('a purge replaces only versions no later than the tombstone, in the same files', async () => {
-    const tombstone = entryOf(1, { deleted: true, updatedAt: stampAt(NOW + 1) });
-    const later = entryOf(1, { updatedAt: stampAt(NOW + 2) });
+    const tombstone = entryOf(1, { deleted: true, updatedAt: stampAt(START + 1) });
+    const later = entryOf(1, { updatedAt: stampAt(START + 2) });
     const unknown = { id: tombstone.id, from: 'a later release' };
     const token = await send([ANA, entryOf(1), tombstone, later, unknown, null]);
     const names = recordsFiles();

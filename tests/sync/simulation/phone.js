@@ -2,10 +2,9 @@
 // fail, stall or be killed at any call. It needs Jest's fake timers.
 import assert from 'node:assert/strict';
 
-import { Refusal } from '@/ledger/refusal';
 import { createSyncCycle } from '@/store/syncCycle';
 
-import { DAY_MS, launchLedger, PRO, stampAt } from '../../support/ledgerFixtures';
+import { DAY_MS, launchLedger, LIFETIME, stampAt, rethrowBug } from '../../support/ledgerFixtures';
 import { copyDisk, emptyDisk } from '../../support/fakeAsyncStorage';
 import { randomPlan } from './userActions';
 
@@ -78,7 +77,11 @@ export async function createPhone(world) {
       isPlanned = false;
       return commit(saving);
     };
-    cycle = createSyncCycle({ ledger: app.ledger, syncStore: device.newSyncStore() });
+    cycle = createSyncCycle({
+      ledger: app.ledger,
+      syncStore: device.newSyncStore(),
+      reportBug: rethrowBug,
+    });
     await Promise.race([app.ledger.open(), app.killed]);
     if (isDead) return launch();
     assert.equal(app.ledger.state.getState().failure, null);
@@ -99,7 +102,7 @@ export async function createPhone(world) {
   async function change(planFor = randomPlan) {
     const { ledger, book } = app;
     try {
-      await ledger.remember({ entitlement: { ...PRO, checkedAt: stampAt(clock()) } });
+      await ledger.remember({ entitlement: { ...LIFETIME, checkedAt: stampAt(clock()) } });
       const plan = planFor(random, book(), lastChange);
       lastChange = await ledger.change((...args) => {
         const records = plan(...args);
@@ -110,7 +113,7 @@ export async function createPhone(world) {
       count('changes');
     } catch (error) {
       isPlanned = false;
-      if (!(error instanceof Refusal) && !error.message.startsWith('AsyncStorage')) throw error;
+      rethrowBug(error);
     }
   }
 

@@ -1,7 +1,7 @@
 // One seeded history of three phones on a hostile iCloud, followed by calm and the final checks.
 import assert from 'node:assert/strict';
 
-import { createRandom, DAY_MS, NOW, sortedRecords, stubOf } from '../../support/ledgerFixtures';
+import { createRandom, DAY_MS, START, sortedRecords, stubOf } from '../../support/ledgerFixtures';
 import { createAccount, createFakeCloud } from '../../support/fakeCloud';
 import { createPhone } from './phone';
 import { clashingPlan } from './userActions';
@@ -29,7 +29,7 @@ export async function simulate(seed, count) {
     cloud,
     witness,
     count,
-    now: NOW,
+    now: START,
     isHostile: true,
     accountOfFile: new Map(),
     someAccount: () => random.pick(accounts),

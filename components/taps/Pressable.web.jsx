@@ -5,7 +5,7 @@ export function Pressable(props) {
   function pressOnSpace(event) {
     if (event.key !== ' ' || props.role === 'button' || props.disabled) return;
     event.preventDefault();
-    props.onPress();
+    props.onPress(event);
   }
   return <WebPressable onKeyDown={pressOnSpace} {...props} />;
 }

@@ -6,7 +6,8 @@ import { SearchBox } from '@/components/fields/TextField';
 import { Page } from '@/components/page/Page';
 import { ReviewList } from '@/components/review/ReviewList';
 import { StatusFilter } from '@/components/review/StatusFilter';
-import { useReview } from '@/hooks/useReview';
+import { useReviewRows } from '@/hooks/useReviewRows';
+import { useSelection } from '@/hooks/useSelection';
 import { useBook, usePerson } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
@@ -18,7 +19,8 @@ export default function EntriesScreen() {
   const [chosenId, setChosenId] = useState('');
   // Everyone again, should the chosen person be deleted.
   const personId = usePerson(chosenId)?.id ?? '';
-  const review = useReview({ personId, status, query });
+  const list = useReviewRows({ personId, status, query });
+  const selection = useSelection(list);
 
   function emptyReason() {
     if (book.entries.length === 0) return 'none';
@@ -29,7 +31,8 @@ export default function EntriesScreen() {
   return (
     <Page title={t('entries.title')}>
       <ReviewList
-        review={review}
+        list={list}
+        selection={selection}
         emptyText={t(`review.empty.${emptyReason()}`, { query: query.trim() })}
         header={
           <>
@@ -51,7 +54,7 @@ export default function EntriesScreen() {
             <StatusFilter
               value={status}
               onChange={setStatus}
-              onSelect={!review.ticks && review.rows.length > 0 && review.start}
+              onSelect={!selection.isOn && list.rows.length > 0 && selection.start}
             />
           </>
         }

@@ -10,7 +10,7 @@ import { ReadOnlyBanner } from '@/components/ReadOnlyBanner';
 import { Hint, Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
-import { useClosingChange } from '@/hooks/useChange';
+import { useAction } from '@/hooks/useAction';
 import { usePerson } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { markEntries } from '@/ledger/changes';
@@ -18,15 +18,16 @@ import { markEntries } from '@/ledger/changes';
 export function LockedEntry({ entry, canChange, onEdit }) {
   const navigation = useNavigation();
   const { t, format } = useWords();
-  const { save, failure } = useClosingChange();
+  const { run, failure } = useAction({ isSheet: true });
   const person = usePerson(entry.personId);
   const isPaid = entry.status === 'paid';
 
   const markUnpaid = () =>
-    save(
-      markEntries([entry], 'unpaid'),
-      t('notice.marked.unpaid', { count: 1, amount: format.money(entry.amountCents) }),
-    );
+    run(() => ({
+      plan: markEntries([entry], 'unpaid'),
+      notice: () =>
+        t('notice.marked.unpaid', { count: 1, amount: format.money(entry.amountCents) }),
+    }));
 
   const unlocks = isPaid ? (
     <>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Stepper } from '@/components/Stepper';
 import { Hint, Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/taps/Touchable';
 import { palette } from '@/constants/palette';
 import { shared, TARGET_SIZE } from '@/constants/styles';
 import { useToday } from '@/hooks/useStores';

@@ -1,12 +1,15 @@
-// Anything that can be tapped. It shows the press, and ignores taps while its action is running.
+// Anything that can be tapped. It shows the press, takes a double tap as one, and ignores taps while
+// its action is running.
 import { useEffect, useRef, useState } from 'react';
 
 import { shared } from '@/constants/styles';
 
-import { notePressed } from './overlay/sheetFocus';
+import { notePressed } from '../overlay/sheetFocus';
+import { claimTap } from './lastTap';
 import { Pressable } from './Pressable';
 
-export function Touchable({ onPress, role = 'button', disabled, style, ...props }) {
+/** `repeats` is for a control that is meant to be tapped several times, such as an arrow. */
+export function Touchable({ onPress, repeats, role = 'button', disabled, style, ...props }) {
   const view = useRef(null);
   const isLocked = useRef(false);
   const [running, setRunning] = useState(null);
@@ -19,8 +22,8 @@ export function Touchable({ onPress, role = 'button', disabled, style, ...props 
     running?.finally(() => setRunning(null));
   }, [running]);
 
-  function press() {
-    if (isLocked.current) return;
+  function press({ nativeEvent }) {
+    if (!claimTap(nativeEvent, repeats) || isLocked.current) return;
     notePressed(view.current);
     const result = onPress();
     if (typeof result?.then !== 'function') return;

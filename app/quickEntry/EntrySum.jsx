@@ -10,7 +10,7 @@ import { useWords } from '@/hooks/useWords';
 import { addDays } from '@/ledger/days';
 import { clashesOf } from '@/ledger/flags';
 import { clockChangeIn, endsNextDay } from '@/ledger/shifts';
-import { grouped, totalsOf } from '@/ledger/totals';
+import { grouped, owedAfter, totalsOf } from '@/ledger/totals';
 
 /** One line for each length of shift, since each day's amount is rounded by itself. */
 function sumLines(drafts, { t, format }) {
@@ -44,10 +44,10 @@ function remarksOn(drafts, book, { t, format }) {
   return [...new Map(remarks.map(([kind, text]) => [text, kind]))];
 }
 
-export function Working({ form, original }) {
+export function EntrySum({ form, original }) {
   const words = useWords();
   const { t, format, explain } = words;
-  const { book, drafts, hint, values } = form;
+  const { book, drafts, hint } = form;
 
   const sum = sumLines(drafts, words).join('\n');
   useAnnouncement(sum);
@@ -62,8 +62,7 @@ export function Working({ form, original }) {
   }
 
   const { all } = totalsOf(drafts);
-  const replaced = original?.personId === values.personId ? original.amountCents : 0;
-  const owed = (book.totals[values.personId]?.unpaid.cents ?? 0) - replaced + all.cents;
+  const owed = owedAfter(book, drafts);
   const isSeveral = drafts.length > 1;
 
   return (

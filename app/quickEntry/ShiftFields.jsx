@@ -24,7 +24,7 @@ export function ShiftFields({ form }) {
         testID={`entry-${name}`}
         value={values[name]}
         startAt={values.start}
-        isInvalid={Boolean(errors.end)}
+        isInvalid={Boolean(errors.shift)}
         onChange={(time) => form.setShift({ [name]: time })}
       />
     </Field>
@@ -54,7 +54,7 @@ export function ShiftFields({ form }) {
         value={values.mode}
         onChange={form.setMode}
       />
-      <Field error={errors.end}>
+      <Field error={errors.shift}>
         <View style={shared.wrap}>
           {values.mode === 'times'
             ? timeField('start')
@@ -71,6 +71,7 @@ export function ShiftFields({ form }) {
             label={t(`entry.${name}`)}
             aria-label={t(`entry.${name}Label`)}
             testID={`entry-${name}`}
+            repeats
             disabled={!form.canNudge(minutes)}
             onPress={() => form.nudge(minutes)}
           />

@@ -10,11 +10,11 @@ import { useEntryForm } from '@/hooks/useEntryForm';
 import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { canChangePerson } from '@/ledger/access';
+import { whyNoTime } from '@/ledger/access';
 
 import { DateFields } from './DateFields';
 import { ShiftFields } from './ShiftFields';
-import { Working } from './Working';
+import { EntrySum } from './EntrySum';
 
 export function EntryForm({ original, preset }) {
   const { t } = useWords();
@@ -23,8 +23,7 @@ export function EntryForm({ original, preset }) {
   const { save, remove } = useEntrySaving(form, original);
   const { book } = form;
   const people = book.people.filter(
-    ({ id, archived }) =>
-      id === original?.personId || (!archived && canChangePerson(book, isPro, id)),
+    ({ id }) => id === original?.personId || !whyNoTime(book, isPro, id),
   );
   const isOnlyPerson = people.length === 1 && people[0].id === form.values.personId;
 
@@ -33,7 +32,7 @@ export function EntryForm({ original, preset }) {
       tall
       title={t(original ? 'entry.editTitle' : 'entry.logTime')}
       onClose={form.close}
-      summary={<Working form={form} original={original} />}
+      summary={<EntrySum form={form} original={original} />}
       footer={
         <>
           <Message testID="save-error" text={form.failure} />
