@@ -15,6 +15,8 @@ const KINDS = {
   plain: { backgroundColor: palette.rule, color: palette.text },
   option: { backgroundColor: palette.info, color: palette.text },
   link: { color: palette.action },
+  darkLink: { color: palette.header },
+  payLink: { color: palette.pay },
   dangerLink: { color: palette.error },
   onDark: { color: palette.welcome },
 };
@@ -35,7 +37,7 @@ export function Button({ label, kind = 'main', icon, pill, style, ...props }) {
   );
 }
 
-export function IconButton({ label, icon, color, size = 24, style, ...props }) {
+export function IconButton({ label, caption, icon, color, size = 24, style, ...props }) {
   return (
     <Touchable
       aria-label={label}
@@ -43,6 +45,7 @@ export function IconButton({ label, icon, color, size = 24, style, ...props }) {
       {...props}
     >
       <Icon name={icon} size={size} color={color} />
+      {caption && <Text kind="caption">{caption}</Text>}
     </Touchable>
   );
 }
@@ -62,6 +65,11 @@ const styles = StyleSheet.create({
   },
   pill: { minHeight: TARGET_SIZE, borderRadius: TARGET_SIZE / 2 },
   inline: { minHeight: TARGET_SIZE, paddingHorizontal: 4 },
-  icon: { width: TARGET_SIZE, height: TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  icon: {
+    minWidth: TARGET_SIZE,
+    minHeight: TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disabled: { opacity: 0.4 },
 });

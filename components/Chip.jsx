@@ -1,4 +1,5 @@
 // Chips. A chosen one is filled and ticked.
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette } from '@/constants/palette';
@@ -23,39 +24,49 @@ export function Chip({ label, chosen, style, ...props }) {
   );
 }
 
-/** One choice among `options`, each `{ value, label, testID }`. With `scrolls` they keep to a line. */
+/** A line of chips that scrolls sideways. */
+export const ChipLine = ({ children, ...props }) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    style={styles.line}
+    contentContainerStyle={shared.row}
+    {...props}
+  >
+    {children}
+  </ScrollView>
+);
+
+/**
+ * One choice among `options`, each `{ value, label, testID }`. With `scrolls` they keep to a line,
+ * which opens with the chosen one in view.
+ */
 export function ChipGroup({ label, options, value, onChange, scrolls }) {
+  const line = useRef(null);
+  const [first] = useState(value);
+  const reveal = ({ nativeEvent }) =>
+    line.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - TARGET_SIZE), animated: false });
   const group = (
     <View
       role="radiogroup"
       aria-label={label}
       style={scrolls ? shared.row : [shared.wrap, shared.shrink]}
     >
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
           key={option.value}
           label={option.label}
           testID={option.testID}
           chosen={option.value === value}
+          onLayout={scrolls && index > 0 && option.value === first ? reveal : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
     </View>
   );
-  if (!scrolls) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.line}
-    >
-      {group}
-    </ScrollView>
-  );
+  return scrolls ? <ChipLine ref={line}>{group}</ChipLine> : group;
 }
-
-export const personOptions = (people) => people.map(({ id, name }) => ({ value: id, label: name }));
 
 const styles = StyleSheet.create({
   chip: {

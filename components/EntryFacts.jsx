@@ -8,32 +8,42 @@ import { useWords } from '@/hooks/useWords';
 import { StatusTag } from './StatusTag';
 import { Hint, Text } from './Text';
 
-/** `name` is the person's, where it is not plain from the screen. `flags` are from `ledger/flags`. */
-export function EntryFacts({ entry, name, flags = [], noteLines }) {
+/**
+ * `name` is the person's, where it is not plain from the screen. `flags` are from `useFlags`, and
+ * `hasOwnRate` says that the rate is not the person's.
+ */
+export function EntryFacts({ entry, name, flags, hasOwnRate, noteLines }) {
   const { t, format } = useWords();
+  const rate = hasOwnRate && format.rate(entry.rateCentsSnapshot);
+  const about = [name, !flags?.includes('oddRate') && rate].filter(Boolean).join(' · ');
   return (
-    <View style={[shared.fill, shared.lines]}>
+    <>
       <View style={shared.spread}>
         <Text kind="strong">{format.day(entry.date)}</Text>
         <Text kind="amount">{format.money(entry.amountCents)}</Text>
       </View>
-      <View style={shared.row}>
+      <View style={styles.line}>
         {/* Apart, so that a narrow row breaks between the times and the length. */}
-        <View style={styles.shift}>
-          {entry.startTime && <Hint>{`${format.times(entry)} · `}</Hint>}
-          <Hint>{format.length(entry.minutes)}</Hint>
-        </View>
-        <StatusTag status={entry.status} />
+        {entry.startTime && <Hint>{`${format.times(entry)} · `}</Hint>}
+        <Hint style={styles.length}>{format.length(entry.minutes)}</Hint>
+        <StatusTag status={entry.status} style={styles.status} />
       </View>
-      {name && <Text kind="small">{name}</Text>}
+      {about !== '' && <Text kind="small">{about}</Text>}
       {entry.note !== '' && <Hint numberOfLines={noteLines}>{entry.note}</Hint>}
-      {flags.map((flag) => (
-        <Text key={flag} kind="tag" color={palette.error}>
-          {t(`flag.${flag}`, { rate: format.rate(entry.rateCentsSnapshot) })}
+      {flags ? (
+        <Text kind="tag" color={palette.error}>
+          {flags
+            .split(' ')
+            .map((flag) => t(`flag.${flag}`, { rate }))
+            .join('\n')}
         </Text>
-      ))}
-    </View>
+      ) : null}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ shift: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  length: { marginRight: 8 },
+  status: { marginLeft: 'auto' },
+});

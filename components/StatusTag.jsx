@@ -1,6 +1,4 @@
 // Paid or unpaid, always as a word.
-import { StyleSheet, View } from 'react-native';
-
 import { palette } from '@/constants/palette';
 import { useWords } from '@/hooks/useWords';
 
@@ -11,13 +9,9 @@ export function StatusTag({ status, ...textProps }) {
   const { t } = useWords();
   const color = palette[`${status}Text`];
   return (
-    <View style={styles.tag}>
-      {status === 'paid' && <Icon name="checkmark" size={14} color={color} />}
-      <Text kind="tag" color={color} {...textProps}>
-        {t(`status.${status}`)}
-      </Text>
-    </View>
+    <Text kind="tag" color={color} {...textProps}>
+      {status === 'paid' && <Icon name="checkmark" size={12} color={color} />}
+      {t(`status.${status}`)}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({ tag: { flexDirection: 'row', alignItems: 'center', gap: 2 } });

@@ -6,13 +6,14 @@ import { shared } from '@/constants/styles';
 
 import { Text } from './Text';
 
-export const TotalCard = ({ label, amount, detail, testID }) => (
-  <View accessible style={styles.card}>
+/** `isSlim` puts it on one line, without its detail. */
+export const TotalCard = ({ label, amount, detail, isSlim, testID }) => (
+  <View accessible style={[styles.card, isSlim && styles.slim]}>
     <Text style={shared.centred}>{label}</Text>
-    <Text kind="total" testID={testID} style={shared.centred}>
+    <Text kind={isSlim ? 'amount' : 'total'} testID={testID} style={shared.centred}>
       {amount}
     </Text>
-    {detail ? (
+    {detail && !isSlim ? (
       <Text kind="small" style={shared.centred}>
         {detail}
       </Text>
@@ -28,4 +29,5 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     backgroundColor: palette.total,
   },
+  slim: { ...shared.spread, paddingVertical: 8, paddingHorizontal: 16 },
 });

@@ -29,6 +29,20 @@ export const palette = {
 
 const PERSON_COLORS = ['#E3F2FD', '#F3E5F5', '#FFEBEE'];
 
-/** Taken from the id, so that a person has one colour on every screen and device. */
-export const colorOfPerson = ({ id }) =>
-  PERSON_COLORS[parseInt(id.slice(-4), 16) % PERSON_COLORS.length];
+/**
+ * Each person's colour, by id. It is taken from the id, so that it is the same on every screen and
+ * device, and moves on by one where it would repeat the card above.
+ */
+export function colorsOf(people) {
+  let above;
+  const inOrder = [false, true].flatMap((archived) =>
+    people.filter((person) => person.archived === archived),
+  );
+  return Object.fromEntries(
+    inOrder.map(({ id }) => {
+      const own = parseInt(id.slice(-4), 16) % PERSON_COLORS.length;
+      above = own === above ? (own + 1) % PERSON_COLORS.length : own;
+      return [id, PERSON_COLORS[above]];
+    }),
+  );
+}

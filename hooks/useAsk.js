@@ -6,6 +6,7 @@ export const AskContext = createContext(null);
 /**
  * `ask({ title, hasChanged, figures, message, body, choices, cancelLabel })` resolves to the `value` of the
  * choice taken, or to undefined.
- * The first of `choices`, each `{ label, value, kind }`, is the main one.
+ * The first of `choices`, each `{ label, value, kind }`, is the main one. A `body` that answers
+ * by itself is a function of `onAnswer`.
  */
 export const useAsk = () => use(AskContext);

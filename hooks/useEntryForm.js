@@ -1,81 +1,76 @@
-// The fields of Quick entry: what they open with, how they move together, and what they add up to.
-import { useState } from 'react';
+// The values of Quick entry: what they open with, how they are changed, and what they add up to.
+import { useMemo, useState } from 'react';
 
-import { personIn } from '@/ledger/book';
-import { DAY_MINUTES, isDay } from '@/ledger/days';
-import { hoursHoldMinutes } from '@/ledger/duration';
-import { lengthFields, readEntryFields, readShift, shiftFields } from '@/ledger/entryInput';
-import { usualShift } from '@/ledger/habits';
-import { attempt } from '@/ledger/refusal';
-import { minutesWorked } from '@/ledger/shifts';
+import { readEntryValues, suggestionFor } from '@/ledger/entryInput';
+import { fieldsOf } from '@/ledger/shiftFields';
 
+import { useNames } from './useNames';
+import { useSeenRecord } from './useSeenRecord';
 import { useSheetForm } from './useSheetForm';
 import { useBook, usePresent } from './useStores';
+import { useWords } from './useWords';
 
-/** With several days ticked, the first one ticked speaks for them all. */
-const leadingDay = ({ several, dates, date }) => (several && dates[0]) || date;
+/** The values are described in `ledger/entryInput`. */
+const valuesOf = ({ personId, date = null, dates, shift, note = '' }) => ({
+  personId,
+  date,
+  several: Boolean(dates),
+  dates: dates ?? [],
+  typed: shift ? fieldsOf(shift) : null,
+  own: {},
+  rate: null,
+  note,
+});
 
-/** `original` is the entry being edited. A new one starts from `preset`: `{ personId, date, shift }`. */
-export function useEntryForm(original, preset) {
+/** `opened` is the entry being edited. A new one starts from `preset`: `{ personId, date, dates, shift }`. */
+export function useEntryForm(opened, preset) {
+  const { t, format } = useWords();
   const book = useBook();
+  const names = useNames();
   const present = usePresent();
-  const { today, zone } = present;
-  const [followsHabit, setFollowsHabit] = useState(!original && !preset.shift);
-  const [defaultValues] = useState(() => {
-    const { personId, date = today, note = '' } = original ?? preset;
-    const shift = original ?? preset.shift ?? usualShift(book, personId, date);
-    return { personId, date, several: false, dates: [], note, ...shiftFields(shift) };
+  const [openedAt] = useState(present);
+  const { seen: original, check } = useSeenRecord(opened, (entry) => [
+    [t('form.person'), names[entry.personId]],
+    [t('entry.date'), format.day(entry.date)],
+    [t('entry.shift'), format.shift(entry)],
+    [t('entry.amount'), format.money(entry.amountCents)],
+    [t('review.statusFilter'), t(`status.${entry.status}`)],
+    [t('form.noteName'), t('form.quoted', { text: entry.note })],
+  ]);
+
+  const context = { book, present, openedAt, original };
+  const form = useSheetForm({
+    defaultValues: valuesOf(opened ?? preset),
+    refusalsOf: (values) =>
+      readEntryValues(values, suggestionFor(values, context), context).refusals,
   });
+  const { values, set } = form;
+  const { personId, date, dates, own } = values;
+  const suggestion = useMemo(
+    () => suggestionFor({ personId, date }, { book, openedAt, original }),
+    [personId, date, book, openedAt, original],
+  );
 
-  const read = (values) =>
-    readEntryFields(values, {
-      present,
-      original,
-      rateCents: original?.rateCentsSnapshot ?? personIn(book, values.personId)?.rateCents ?? 0,
-    });
-  const form = useSheetForm({ defaultValues, refusalsOf: (values) => read(values).refusals });
-  const { values } = form;
-  const { drafts, refusals } = read(values);
-  const day = isDay(leadingDay(values)) ? leadingDay(values) : today;
-  const length =
-    drafts.find(({ date }) => date === day)?.minutes ??
-    attempt(() => minutesWorked(day, readShift(values), zone)).value;
-
-  /** Changes who or when. Until the times are edited, they follow. */
-  function setContext(changes) {
-    const next = { ...values, ...changes };
-    const follows = followsHabit && isDay(leadingDay(next));
-    const habit = follows && shiftFields(usualShift(book, next.personId, leadingDay(next)));
-    form.set({ ...changes, ...habit });
-  }
-
-  function setShift(changes) {
-    setFollowsHabit(false);
-    form.set(changes);
-  }
-
-  const setLength = (minutes) => setShift(lengthFields(values, values.mode, day, minutes, zone));
-  const longest = values.mode === 'times' ? DAY_MINUTES - 1 : DAY_MINUTES;
+  const setAll = (typed) => set({ typed, own: {} });
+  const setOwn = (row, fields) => set({ own: { ...own, [row.key]: fields } });
 
   return {
     ...form,
+    ...readEntryValues(values, suggestion, context),
     book,
-    drafts,
-    length,
-    hint: refusals.date ?? refusals.shift,
-    setContext,
-    setShift,
-    setLength,
-    canNudge: (minutes) => length + minutes >= 1 && length + minutes <= longest,
-    nudge: (minutes) => setLength(length + minutes),
-    setHours: (hours) => setShift({ hours, ...(hoursHoldMinutes(hours) && { minutes: '' }) }),
-    setMode(mode) {
-      if (mode !== values.mode)
-        setShift({ mode, ...(length && lengthFields(values, mode, day, length, zone)) });
-    },
-    toggleDay(date) {
-      const others = values.dates.filter((ticked) => ticked !== date);
-      setContext({ dates: others.length < values.dates.length ? others : [...others, date] });
+    original,
+    suggestion,
+    checkSeen: (current) => check(current, (latest) => form.rebase(valuesOf(latest))),
+    /** One shift for every day, or with null each day's usual one. */
+    setAll,
+    /** With null, leaves the row out. */
+    setRow: (row, fields) => (values.several ? setOwn(row, fields) : setAll(fields)),
+    toggleDay(day) {
+      const others = dates.filter((ticked) => ticked !== day);
+      set({
+        dates: others.length < dates.length ? others : [...others, day],
+        own: Object.fromEntries(Object.entries(own).filter(([key]) => !key.startsWith(day))),
+      });
     },
   };
 }

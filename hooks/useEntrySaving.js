@@ -1,100 +1,78 @@
-// Saving and deleting from Quick entry, with the questions that an edit can raise.
-import { personIn } from '@/ledger/book';
-import { deleteEntry, editEntry, logShifts, reopenEntry } from '@/ledger/changes';
+// What Quick entry saves: new entries, an edit, or a deletion.
+import {
+  deleteEntry,
+  deleteReopenedEntry,
+  editEntry,
+  logShifts,
+  reopenEntry,
+} from '@/ledger/changes';
 import { atRate } from '@/ledger/drafts';
-import { readShift } from '@/ledger/entryInput';
-import { totalsOf } from '@/ledger/totals';
+import { daysOf, totalsOf } from '@/ledger/totals';
 
-import { useAsk } from './useAsk';
+import { useEntryQuestions } from './useEntryQuestions';
+import { useNames } from './useNames';
+import { useToday } from './useStores';
 import { useWords } from './useWords';
 
-export function useEntrySaving(form, original) {
+/** `form` is from `useEntryForm`. `confirmPaid(drafts)` resolves to whether the user agreed. */
+export function useEntrySaving(form, confirmPaid) {
   const { t, format } = useWords();
-  const ask = useAsk();
-  const { book } = form;
+  const names = useNames();
+  const today = useToday();
+  const { original, drafts, values } = form;
+  const questions = useEntryQuestions(original);
   const wasPaid = original?.status === 'paid';
 
-  function action(plan, noticeKey) {
-    function describe(entries) {
-      const { count, minutes, cents } = totalsOf(entries).all;
-      const { name } = personIn(book, entries[0].personId);
+  const action = (plan, noticeKey) => ({
+    plan,
+    notice(saved) {
+      const { minutes, cents } = totalsOf(saved).all;
       return t(noticeKey, {
-        count,
-        name,
+        count: daysOf(saved).length,
+        name: names[saved[0].personId],
+        day: format.day(saved[0].date),
         length: format.length(minutes),
         amount: format.money(cents),
       });
-    }
-    return { plan, notice: describe };
-  }
-
-  function askRate(draft) {
-    const person = personIn(book, draft.personId);
-    const kept = original.rateCentsSnapshot;
-    if (!person || person.rateCents === kept) return kept;
-    const choice = (key, rateCents) => ({
-      value: rateCents,
-      label: t(key, {
-        rate: format.rate(rateCents),
-        amount: format.money(atRate(draft, rateCents).amountCents),
-      }),
-    });
-    const choices = [
-      choice('entry.useCurrentRate', person.rateCents),
-      choice('entry.keepRate', kept),
-    ];
-    return ask({
-      title: t('entry.rateTitle'),
-      message: t('entry.rateMessage', {
-        name: person.name,
-        kept: format.rate(kept),
-        current: format.rate(person.rateCents),
-      }),
-      // Work already paid for most likely keeps its rate.
-      choices: wasPaid ? choices.reverse() : choices,
-    });
-  }
-
-  function askPaidAgain({ amountCents }) {
-    const difference = amountCents - original.amountCents;
-    const direction = difference === 0 ? 'same' : difference > 0 ? 'more' : 'less';
-    return ask({
-      title: t('entry.paidAgainTitle'),
-      figures: [
-        [t('entry.oldAmount'), format.money(original.amountCents)],
-        [t('entry.newAmount'), format.money(amountCents)],
-        [t('entry.difference'), format.signedMoney(difference)],
-      ],
-      message: t(`entry.paidAgain.${direction}`, {
-        difference: format.money(Math.abs(difference)),
-        amount: format.money(amountCents),
-      }),
-      choices: [
-        { label: t('entry.markPaidAgain'), value: 'paid', kind: 'pay' },
-        { label: t('entry.leaveUnpaid'), value: 'unpaid' },
-      ],
-    });
-  }
-
-  const save = form.submit(async () => {
-    const { values } = form;
-    const { personId, date, note } = values;
-    const shift = readShift(values);
-    if (!original) {
-      const dates = form.drafts.map((draft) => draft.date);
-      return action(logShifts({ personId, dates, shift, note }), 'notice.logged');
-    }
-    const [draft] = form.drafts;
-    const rateCents = await askRate(draft);
-    if (!rateCents) return undefined;
-    const fields = { personId, date, shift, rateCents, note };
-    if (!wasPaid) return action(editEntry(original.id, fields), 'notice.entrySaved');
-    const status = await askPaidAgain(atRate(draft, rateCents));
-    return status && action(reopenEntry(original, fields, status), `notice.reopened.${status}`);
+    },
   });
 
+  function log(status) {
+    const { personId, note } = values;
+    const shifts = drafts.map((draft) => ({ date: draft.date, shift: draft }));
+    const plan = logShifts({ personId, shifts, rateCents: form.rateCents, note, status });
+    if (status === 'paid') return action(plan, 'notice.loggedPaid');
+    return action(
+      plan,
+      drafts.every(({ date }) => date === today) ? 'notice.loggedToday' : 'notice.logged',
+    );
+  }
+
+  async function edit({ book }) {
+    form.checkSeen(book);
+    const [draft] = drafts;
+    const { personId, date } = draft;
+    const rateCents =
+      values.rate === null ? await questions.whichRate(book, draft) : form.rateCents;
+    if (!rateCents) return undefined;
+    const fields = { personId, date, shift: draft, rateCents, note: values.note };
+    const outcome = personId === original.personId && date === original.date ? 'saved' : 'moved';
+    if (!wasPaid) return action(editEntry(original, fields), `notice.${outcome}.plain`);
+    const status = await questions.stillPaid(atRate(draft, rateCents));
+    return status && action(reopenEntry(original, fields, status), `notice.${outcome}.${status}`);
+  }
+
+  async function remove({ book }) {
+    form.checkSeen(book);
+    if (!wasPaid) return action(deleteEntry(original), 'notice.entryDeleted');
+    return (
+      (await questions.deletePaid()) && action(deleteReopenedEntry(original), 'notice.entryDeleted')
+    );
+  }
+
   return {
-    save,
-    remove: () => form.run(() => action(deleteEntry(original.id), 'notice.entryDeleted')),
+    save: form.submit(original ? edit : () => log('unpaid')),
+    savePaid: form.submit(async () => (await confirmPaid(drafts)) && log('paid')),
+    remove: () => form.run(remove),
   };
 }

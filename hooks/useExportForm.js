@@ -1,14 +1,16 @@
 // The Export form: a range of days and a person, handed over as a CSV file.
-import { entriesToExport, toCsv } from '@/ledger/csv';
+import { entriesToExport, exportName, toCsv } from '@/ledger/csv';
 import { checkDay } from '@/ledger/days';
 import { attempt, Refusal } from '@/ledger/refusal';
 import { shareCsv } from '@/services/sharing';
 
+import { useNames } from './useNames';
 import { useSheetForm } from './useSheetForm';
 import { useBook, useIsPro } from './useStores';
 
 export function useExportForm({ from, to }) {
   const book = useBook();
+  const names = useNames();
   const isPro = useIsPro();
   const form = useSheetForm({
     defaultValues: { from, to, personId: '' },
@@ -22,9 +24,8 @@ export function useExportForm({ from, to }) {
     const { values } = form;
     if (!isPro) throw new Refusal('needsPro');
     const csv = toCsv(book.people, entriesToExport(book, values));
-    await shareCsv(`hours-${values.from}-to-${values.to}.csv`, csv).catch(() => {
-      throw new Refusal('notShared');
-    });
+    const name = exportName(values, names[values.personId]);
+    await shareCsv(name, csv);
   });
 
   return { ...form, share, count: attempt(() => entriesToExport(book, form.values)).value?.length };

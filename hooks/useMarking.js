@@ -1,6 +1,6 @@
 // What is saved for ticked entries: a paid or unpaid mark, or the current rate.
 import { markEntries, repriceEntries } from '@/ledger/changes';
-import { needsRepricing } from '@/ledger/flags';
+import { entriesToReprice } from '@/ledger/flags';
 import { Refusal } from '@/ledger/refusal';
 import { totalsOf } from '@/ledger/totals';
 
@@ -38,7 +38,7 @@ export function useMarking({ entriesIn, questions, isSheet, onMarked }) {
   const reprice = () =>
     run(async ({ book, hasChanged }) => {
       const ticked = entriesIn(book);
-      const entries = checkAny(ticked.filter((entry) => needsRepricing(entry, book)));
+      const entries = checkAny(entriesToReprice(book, ticked));
       const people = book.people.filter(({ id }) => entries.some((entry) => entry.personId === id));
       const left = ticked.length - entries.length;
       const isAgreed = await questions.reprice({ entries, people, left, hasChanged });

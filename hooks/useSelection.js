@@ -8,62 +8,83 @@ import { useBook, useIsPro, useToday } from './useStores';
 
 const NONE = [];
 
-const idsOf = (entries) => new Set(entries.map(({ id }) => id));
+/** `ticks` with `entries` ticked or unticked. A tick remembers the status that its entry had. */
+function withTicks(ticks, entries, isTicked) {
+  const next = new Map(ticks);
+  entries.forEach(({ id, status }) => next.set(id, isTicked && status));
+  return next;
+}
 
-/** `list` is from `useReviewRows`. On payday it opens with every unpaid entry up to today ticked. */
-export function useSelection(list, { isPayday } = {}) {
+const tickedOf = (ticks, book) =>
+  [...(ticks ?? [])].flatMap(([id, status]) => (status && entryIn(book, id)) || []);
+
+/** `list` is from `useReviewRows`. On payday every unpaid entry up to today is ticked as it appears. */
+export function useSelection(list, { isPayday: opensOnPayday } = {}) {
   const book = useBook();
   const isPro = useIsPro();
   const today = useToday();
-  const { isShown } = list;
-  const canTick = useCallback(
-    (entry) => isShown(entry) && canChangePerson(book, isPro, entry.personId),
-    [book, isPro, isShown],
+  const { entries, isShown } = list;
+  const canChange = useCallback(
+    (entry) => canChangePerson(book, isPro, entry.personId),
+    [book, isPro],
   );
+  const canTick = useCallback((entry) => isShown(entry) && canChange(entry), [isShown, canChange]);
 
-  const isDue = (entry) => entry.status === 'unpaid' && entry.date <= today && canTick(entry);
-  /** The ids ticked, or null outside selection. */
-  const [ticks, setTicks] = useState(() => (isPayday ? idsOf(book.entries.filter(isDue)) : null));
-  const isOn = ticks !== null;
+  /** By id, the status at which an entry was ticked, or false once unticked. Null outside selection. */
+  const [chosen, setChosen] = useState(() => (opensOnPayday ? new Map() : null));
+  const [isPayday, setPayday] = useState(opensOnPayday);
+  const isOn = chosen !== null;
+  function stop() {
+    setChosen(null);
+    setPayday(false);
+  }
 
-  const shown = useMemo(() => (isOn ? book.entries.filter(isShown) : NONE), [book, isShown, isOn]);
-  const tickable = useMemo(() => shown.filter(canTick), [shown, canTick]);
-
-  /** The ticked entries that are in view under `current`, which are the only ones ever acted on. */
-  const tickedIn = useCallback(
-    (current) =>
-      [...(ticks ?? [])]
-        .map((id) => entryIn(current, id))
-        .filter((entry) => entry && canTick(entry)),
-    [ticks, canTick],
+  const shown = useMemo(() => (isOn ? entries.filter(isShown) : NONE), [entries, isShown, isOn]);
+  const tickable = useMemo(() => shown.filter(canChange), [shown, canChange]);
+  const due = useMemo(
+    () => tickable.filter(({ status, date }) => status === 'unpaid' && date <= today),
+    [tickable, today],
   );
-  const ticked = useMemo(() => tickedIn(book), [tickedIn, book]);
+  const ticks = useMemo(() => {
+    const arrived = isPayday ? due.filter(({ id }) => !chosen.has(id)) : NONE;
+    return arrived.length > 0 ? withTicks(chosen, arrived, true) : chosen;
+  }, [chosen, due, isPayday]);
+  if (ticks !== chosen) setChosen(ticks);
 
-  /** Ticks `entries`, or unticks them if they are all ticked. */
-  const toggle = useCallback((entries) => {
-    setTicks((current) => {
-      const next = new Set(current);
-      const untick = entries.every(({ id }) => next.has(id));
-      entries.forEach(({ id }) => (untick ? next.delete(id) : next.add(id)));
-      return next;
-    });
-  }, []);
+  const everyTicked = useMemo(() => tickedOf(ticks, book), [ticks, book]);
+  const ticked = useMemo(() => everyTicked.filter(canTick), [everyTicked, canTick]);
+  // Paid elsewhere meanwhile, these entries would turn Mark paid into Mark unpaid.
+  if (everyTicked.some(({ id, status }) => ticks.get(id) !== status)) stop();
+
+  /** Unticks `some` if any of them is ticked, and otherwise ticks them. */
+  const toggle = useCallback(
+    (some) =>
+      setChosen((current) => withTicks(current, some, !some.some(({ id }) => current?.get(id)))),
+    [],
+  );
+  const isTicked = (entry) => Boolean(ticks?.get(entry.id)) && canTick(entry);
+  const isAllTicked = ticked.length === tickable.length;
 
   return {
     isOn,
+    isPayday,
+    /** The ticked entries that are in view, which are the only ones ever acted on. */
     ticked,
-    tickedIn,
-    canTick,
-    isTicked: (entry) => isOn && ticks.has(entry.id) && canTick(entry),
+    tickedIn: (current) => tickedOf(ticks, current).filter(canTick),
+    hiddenCount: everyTicked.length - ticked.length,
     /** How many entries in view are read-only, once all the others are ticked. */
-    skipped: ticked.length === tickable.length ? shown.length - tickable.length : 0,
+    skippedCount: isAllTicked ? shown.length - tickable.length : 0,
+    isAllTicked,
+    isAllDueTicked: due.every(({ id }) => ticks.get(id)),
+    canTick,
+    isTicked,
     tickableIn: (week) =>
       week.entries.filter(
         (entry) => entry.status === (list.status === 'paid' ? 'paid' : 'unpaid') && canTick(entry),
       ),
     toggle,
-    start: () => setTicks(new Set()),
-    stop: () => setTicks(null),
-    selectAll: () => setTicks(idsOf(tickable)),
+    start: () => setChosen(new Map()),
+    stop,
+    selectAll: () => setChosen(withTicks(ticks, tickable, true)),
   };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_RATE_CENTS } from '@/ledger/money';
 import { Refusal } from '@/ledger/refusal';
 import { createFormats } from '@/locales/formats';
-import { StorageFailure } from '@/services/storage/failure';
+import { ServiceFailure } from '@/services/failure';
 
 import { useCurrency, useLedger, useStores } from './useStores';
 
@@ -23,8 +23,8 @@ export function useWordsValue() {
   return useMemo(() => {
     const format = createFormats({ region, currency, thisYear, t });
     function explain(error) {
-      if (error instanceof StorageFailure) return t('refusal.notSaved');
-      if (!(error instanceof Refusal)) return t('refusal.bug');
+      if (error instanceof ServiceFailure) return t(`failure.${error.code}`);
+      if (!(error instanceof Refusal)) return t('failure.bug');
       const { date, time, minutes } = error.details;
       return t(`refusal.${error.code}`, {
         ...error.details,

@@ -21,7 +21,8 @@ function firstIndex(list, isPast) {
   return low;
 }
 
-const isLive = (record, kind) => record !== undefined && !record.deleted && kindOf(record) === kind;
+export const isLive = (record, kind) =>
+  record !== undefined && !record.deleted && kindOf(record) === kind;
 
 /** Builds the book from `records`, a Map by id. */
 export function openBook(records) {
@@ -34,11 +35,14 @@ export function openBook(records) {
   people.sort(oldestFirst);
   logged.sort(newestFirst);
   const groups = byPerson(logged);
-  const totals = Object.fromEntries(people.map(({ id }) => [id, totalsOf(groups.get(id) ?? [])]));
+  const perPerson = (make) =>
+    Object.fromEntries(people.map(({ id }) => [id, make(groups.get(id) ?? [])]));
+  const totals = perPerson(totalsOf);
   return {
     records,
     people,
     totals,
+    entriesOf: perPerson((entries) => entries),
     entries: logged.filter((entry) => entry.personId in totals),
     // An entry whose person is not here yet is in neither list: sync may still bring them.
     strays: [...groups].flatMap(([id, entries]) => (records.get(id)?.deleted ? entries : [])),
@@ -65,17 +69,22 @@ export function reviseBook(book, before, after) {
     return openBook(book.records);
   }
   const entries = book.entries.slice();
+  const entriesOf = { ...book.entriesOf };
   const totals = { ...book.totals };
-  const placeOf = (entry) => firstIndex(entries, (other) => newestFirst(other, entry) >= 0);
-  for (const entry of removed) {
-    entries.splice(placeOf(entry), 1);
-    totals[entry.personId] = totalsOf([entry], totals[entry.personId], -1);
+  function move(entry, sign) {
+    const { personId } = entry;
+    if (entriesOf[personId] === book.entriesOf[personId])
+      entriesOf[personId] = entriesOf[personId].slice();
+    for (const list of [entries, entriesOf[personId]]) {
+      const place = firstIndex(list, (other) => newestFirst(other, entry) >= 0);
+      if (sign > 0) list.splice(place, 0, entry);
+      else list.splice(place, 1);
+    }
+    totals[personId] = totalsOf([entry], totals[personId], sign);
   }
-  for (const entry of added) {
-    entries.splice(placeOf(entry), 0, entry);
-    totals[entry.personId] = totalsOf([entry], totals[entry.personId]);
-  }
-  return { ...book, entries, totals };
+  removed.forEach((entry) => move(entry, -1));
+  added.forEach((entry) => move(entry, 1));
+  return { ...book, entries, entriesOf, totals };
 }
 
 export const personIn = (book, id) => book.people.find((person) => person.id === id);
@@ -85,19 +94,30 @@ export function entryIn(book, id) {
   return isLive(record, 'entry') && record.personId in book.totals ? record : undefined;
 }
 
-/** Entries worked from `from` to `to` inclusive, newest first: one person's, or everyone's. */
+/** Entries newest first: one person's, or everyone's. */
+export const entriesFor = (book, personId) =>
+  personId ? (book.entriesOf[personId] ?? []) : book.entries;
+
+/** Those worked from `from` to `to` inclusive. */
 export function entriesBetween(book, from, to, personId) {
-  const entries = book.entries.slice(
-    firstIndex(book.entries, (entry) => entry.date <= to),
-    firstIndex(book.entries, (entry) => entry.date < from),
+  const entries = entriesFor(book, personId);
+  return entries.slice(
+    firstIndex(entries, (entry) => entry.date <= to),
+    firstIndex(entries, (entry) => entry.date < from),
   );
-  return personId ? entries.filter((entry) => entry.personId === personId) : entries;
 }
 
-/** The newest entries that pass `test`. It stops at `limit`, so a long history costs nothing. */
-export function newestEntries(book, test, limit) {
+/** A person's newest `limit` entries before `day`. */
+export function entriesBefore(book, day, personId, limit = Infinity) {
+  const entries = entriesFor(book, personId);
+  const first = firstIndex(entries, (entry) => entry.date < day);
+  return entries.slice(first, first + limit);
+}
+
+/** The first of `entries` that pass `test`. It stops at `limit`, so a long history costs nothing. */
+export function firstPassing(entries, test, limit) {
   const found = [];
-  for (const entry of book.entries) {
+  for (const entry of entries) {
     if (test(entry) && found.push(entry) === limit) break;
   }
   return found;

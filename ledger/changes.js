@@ -1,6 +1,7 @@
 // Everything a user can do to the records. Each action makes a plan, which the write path runs
 // under its lock: `(book, { present, stamp, newId, deviceCurrency }) => the records as they will be`.
-import { entryIn, personIn } from './book';
+// A plan is given the records that the user saw, and refuses if they have changed since.
+import { entriesFor, entryIn, personIn } from './book';
 import { atRate, draftEntry } from './drafts';
 import { asRepair } from './guard';
 import { checkRate } from './money';
@@ -14,18 +15,28 @@ function livingPerson(book, id) {
   return person;
 }
 
-function unpaidEntry(book, id) {
-  const entry = entryIn(book, id);
-  if (!entry) throw new Refusal('entryGone');
-  if (entry.status === 'paid') throw new Refusal('paidLocked');
-  return entry;
-}
-
 const isUnchanged = (book, seen) => book.records.get(seen.id) === seen;
 
 /** What the user confirmed is exactly what is applied. */
 function checkUnchanged(book, seen) {
   if (!seen.every((record) => isUnchanged(book, record))) throw new Refusal('changed');
+}
+
+function checkSame(records, seen) {
+  if (records.length !== seen.length || records.some((record, index) => record !== seen[index])) {
+    throw new Refusal('changed');
+  }
+}
+
+function seenEntry(book, entry) {
+  if (!entryIn(book, entry.id)) throw new Refusal('entryGone');
+  checkUnchanged(book, [entry]);
+  return entry;
+}
+
+function unpaidEntry(book, entry) {
+  if (seenEntry(book, entry).status === 'paid') throw new Refusal('paidLocked');
+  return entry;
 }
 
 const newRecord = ({ newId, stamp }) => ({ id: newId(), createdAt: stamp, deleted: false });
@@ -45,47 +56,57 @@ export const addPerson = (fields) => (book, context) => [
   ...(book.currency ? [] : [{ id: 'currency', value: context.deviceCurrency, chosen: false }]),
 ];
 
-export const editPerson = (id, fields) => (book) => {
-  const person = livingPerson(book, id);
+export const editPerson = (person, fields) => (book) => {
+  livingPerson(book, person.id);
+  checkUnchanged(book, [person]);
   return [{ ...person, ...personFields(fields), archived: fields.archived ?? person.archived }];
 };
 
-export const deletePerson = (id) => (book) =>
-  [livingPerson(book, id), ...book.entries.filter((entry) => entry.personId === id)].map(asDeleted);
+/** `entries` are all of theirs, as the user was told of them. */
+export const deletePerson = (person, entries) => (book) => {
+  livingPerson(book, person.id);
+  checkUnchanged(book, [person]);
+  checkSame(entriesFor(book, person.id), entries);
+  return [person, ...entries].map(asDeleted);
+};
 
-/** One shift on each of `dates`, at the person's current rate. */
+/** `shifts` are `{ date, shift }`. Without `rateCents` they take the person's current rate. */
 export const logShifts =
-  ({ personId, dates, shift, note }) =>
+  ({ personId, shifts, rateCents, note, status = 'unpaid' }) =>
   (book, context) => {
-    const { rateCents } = livingPerson(book, personId);
-    return dates.map((date) => ({
+    const rate = checkRate(rateCents ?? livingPerson(book, personId).rateCents);
+    return shifts.map(({ date, shift }) => ({
       ...newRecord(context),
-      ...draftEntry({ personId, date, shift, rateCents }, context.present),
-      ...marked('unpaid'),
+      ...draftEntry({ personId, date, shift, rateCents: rate }, context.present),
+      ...marked(status, context.stamp),
       note: readNote(note),
     }));
   };
 
 const edited = (entry, fields, present) => ({
   ...entry,
-  ...draftEntry(fields, present, entry),
+  ...draftEntry({ ...fields, rateCents: checkRate(fields.rateCents) }, present, entry),
   note: readNote(fields.note),
 });
 
 /** `fields` is `{ personId, date, shift, rateCents, note }`. */
 export const editEntry =
-  (id, fields) =>
-  (book, { present }) => [edited(unpaidEntry(book, id), fields, present)];
+  (entry, fields) =>
+  (book, { present }) => [edited(unpaidEntry(book, entry), fields, present)];
 
 /** Unmarks a paid entry, edits it and gives it `status`, as one action. */
 export const reopenEntry =
   (entry, fields, status) =>
-  (book, { present, stamp }) => {
-    checkUnchanged(book, [entry]);
-    return [{ ...edited(entry, fields, present), ...marked(status, stamp) }];
-  };
+  (book, { present, stamp }) => [
+    { ...edited(seenEntry(book, entry), fields, present), ...marked(status, stamp) },
+  ];
 
-export const deleteEntry = (id) => (book) => [asDeleted(unpaidEntry(book, id))];
+export const deleteEntry = (entry) => (book) => [asDeleted(unpaidEntry(book, entry))];
+
+/** Unmarks a paid entry and deletes it, as one action. */
+export const deleteReopenedEntry = (entry) => (book) => [
+  asDeleted({ ...seenEntry(book, entry), ...marked('unpaid') }),
+];
 
 export const markEntries =
   (entries, status) =>
@@ -100,8 +121,8 @@ export const markEntries =
 /** Moves unpaid `entries` to the rates of `people`, both as the user saw them. */
 export const repriceEntries = (entries, people) => (book) => {
   checkUnchanged(book, [...entries, ...people]);
-  return entries.map(({ id, personId }) =>
-    atRate(unpaidEntry(book, id), livingPerson(book, personId).rateCents),
+  return entries.map((entry) =>
+    atRate(unpaidEntry(book, entry), livingPerson(book, entry.personId).rateCents),
   );
 };
 

@@ -30,3 +30,12 @@ export function toCsv(people, entries) {
   const options = { newline: '\r\n', escapeFormulae: FORMULA_START };
   return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data }, options);
 }
+
+/** The file's name: the range, after the person's name if there is one, in what file systems allow. */
+export function exportName({ from, to }, personName) {
+  const safe =
+    personName && (personName.replace(/[\s\0-\x2f:-@[-`{-\x7f]+/g, ' ').trim() || 'person');
+  // A name is cut by code points, to stay within the 255 bytes that a file's name may have.
+  const who = safe ? `${[...safe].slice(0, 50).join('').replaceAll(' ', '-')}-` : '';
+  return `hours-${who}${from}-to-${to}.csv`;
+}

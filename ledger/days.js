@@ -8,6 +8,7 @@ export const EARLIEST_DAY = '2000-01-01';
 const MAX_DAYS_AHEAD = 7;
 export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
+export const HALF_DAY = DAY_MINUTES / 2;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 /** Days since 1970-01-01. */

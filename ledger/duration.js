@@ -1,38 +1,46 @@
 // Reads a length of time from the Hours and Minutes fields.
-import { Refusal } from './refusal';
+import { attempt, Refusal } from './refusal';
 import { checkMinutes } from './shifts';
 import { plainNumber } from './text';
 
 const HOURS_AND_MINUTES = /^(\d*)\s*(?::|h|hrs?|hours?)\s*(\d\d?)\s*(?:m|mins?|minutes?)?$/i;
 const DECIMAL_HOURS = /^(\d*)(?:[.,:]|[.,](\d+))?\s*(?:h|hrs?|hours?)?$/i;
+const NAMED_MINUTES = /^(\d+)\s*(?:m|mins?|minutes?)$/i;
 
-/** Whether Hours, as in `1.5` or `1:30`, leaves nothing for Minutes to add. */
-export const hoursHoldMinutes = (typed) => /[.,:٫．，：]|h\D*\d/i.test(typed.slice(0, 40));
-
+/** `isWhole` says that the text leaves the minutes to the other field. */
 function readHours(typed) {
   const text = plainNumber(typed);
+  const named = NAMED_MINUTES.exec(text);
+  if (named) return { minutes: Number(named[1]) };
   const clock = HOURS_AND_MINUTES.exec(text);
   if (clock) {
     // "1:5" could be five minutes past, fifty, or half an hour.
     if (clock[2] >= 60 || /:\s*\d$/.test(text)) throw new Refusal('hoursUnclear');
-    return Number(clock[1]) * 60 + Number(clock[2]);
+    return { minutes: Number(clock[1]) * 60 + Number(clock[2]) };
   }
   const decimal = DECIMAL_HOURS.exec(text);
   if (!decimal) throw new Refusal('hoursNotNumber');
   const [, whole, fraction = ''] = decimal;
-  return Number(whole) * 60 + Math.round((Number(fraction) * 60) / 10 ** fraction.length);
+  const minutes = Number(whole) * 60 + Math.round((Number(fraction) * 60) / 10 ** fraction.length);
+  return { minutes, isWhole: fraction === '' };
 }
 
 function readMinutes(typed) {
-  const match = /^(\d*)\s*(?:m|mins?|minutes?)?$/i.exec(plainNumber(typed));
+  const text = plainNumber(typed);
+  const match = /^(\d*)$/.exec(text) ?? NAMED_MINUTES.exec(text);
   if (!match) throw new Refusal('minutesNotWhole');
   return Number(match[1]);
 }
 
+/** Whether Hours, as in `1.5`, `1:30` or `45 min`, sets the Minutes field aside. */
+export function hoursHoldMinutes(typed) {
+  const { value } = attempt(() => readHours(typed));
+  return value !== undefined && !value.isWhole;
+}
+
 export function readDuration(hours, minutes) {
-  const [fromHours, fromMinutes] = [readHours(hours), readMinutes(minutes)];
-  if (fromMinutes > 0 && hoursHoldMinutes(hours)) throw new Refusal('minutesTwice');
-  return checkMinutes(fromHours + fromMinutes);
+  const read = readHours(hours);
+  return checkMinutes(read.minutes + (read.isWhole ? readMinutes(minutes) : 0));
 }
 
 /** The text of the two fields for a length. */

@@ -1,59 +1,95 @@
-// Between the fields of Quick entry and the shifts that they describe.
+// From the values of Quick entry to the entries that saving would make.
+//
+// A value is null until the user gives it, and until then follows the entry being edited or the
+// suggestion: `date`, `typed` (the fields of one shift for all days) and `rate`. With `several`,
+// `dates` are the days ticked, and `own` holds, by key, the rows changed singly or (null) left out.
+import { personIn } from './book';
 import { checkLoggableDay, isDay } from './days';
 import { draftEntry } from './drafts';
-import { durationFields, readDuration } from './duration';
-import { DEFAULT_START } from './habits';
+import { readRate } from './money';
 import { attempt, Refusal } from './refusal';
-import { endTimeAfter } from './shifts';
+import { fieldsOf, offeredFields, readShift } from './shiftFields';
+import { shiftsToLog, suggestNow, suggestOn } from './suggestions';
 import { readNote } from './text';
 
-/** The fields that show `shift`, or empty ones for none. */
-export function shiftFields(shift) {
-  const isDuration = shift?.startTime === null;
-  return {
-    mode: isDuration ? 'duration' : 'times',
-    start: shift?.startTime ?? '',
-    end: shift?.endTime ?? '',
-    ...durationFields(isDuration ? shift.minutes : 0),
-  };
+const usualFields = (usual) => (usual ? offeredFields(usual.entry) : fieldsOf());
+
+/** `openedAt` is the present as the form opened, so that its day stays put over midnight. */
+export function suggestionFor({ personId, date }, { book, openedAt, original }) {
+  if (date === null) return suggestNow(book, personId, openedAt);
+  if (!isDay(date)) return { date, logged: [] };
+  const { usual, logged } = suggestOn(book, personId, date);
+  return original
+    ? { date, logged: logged.filter(({ id }) => id !== original.id) }
+    : { date, usual, logged };
 }
 
-/** The fields that make the shift `minutes` long in `mode`, keeping its start. */
-export function lengthFields({ start }, mode, date, minutes, zone) {
-  if (mode === 'duration') return durationFields(minutes);
-  const from = start || DEFAULT_START;
-  const end = isDay(date) && attempt(() => endTimeAfter(date, from, minutes, zone)).value;
-  return end ? { start: from, end } : {};
+function rowsOfDay(date, { personId, typed, own }, book) {
+  const usual = typed ? [] : shiftsToLog(book, personId, date);
+  return (usual.length > 0 ? usual.map(usualFields) : [typed ?? fieldsOf()])
+    .map((fields, place) => ({ key: `${date}_${place}`, date, fields }))
+    .map((row) => (row.key in own ? { ...row, fields: own[row.key] } : row))
+    .filter((row) => row.fields);
 }
 
-export const readShift = ({ mode, start, end, hours, minutes }) =>
-  mode === 'times'
-    ? { startTime: start, endTime: end }
-    : { startTime: null, endTime: null, minutes: readDuration(hours, minutes) };
-
-function readDates({ several, dates, date }, today, original) {
-  if (several && dates.length === 0) throw new Refusal('noDaysTicked');
-  if (several) return [...dates].sort();
-  return [date === original?.date ? date : checkLoggableDay(date, today)];
+function rowsOf(values, suggestion, { book, original }) {
+  if (values.several)
+    return [...values.dates].sort().flatMap((date) => rowsOfDay(date, values, book));
+  const fields = values.typed ?? (original ? fieldsOf(original) : usualFields(suggestion.usual));
+  return [{ key: 'only', date: suggestion.date, fields }];
 }
 
-function draftEach(values, dates, { rateCents, present, original }) {
-  const shift = readShift(values);
-  return dates.map((date) => {
-    const fields = { personId: values.personId, date, shift, rateCents };
-    const { value, refusal } = attempt(() => draftEntry(fields, present, original));
-    if (refusal) throw new Refusal(refusal.code, { ...refusal.details, date });
-    return { ...value, id: original?.id };
+function checkDates(rows, { present, original }) {
+  if (rows.length === 0) throw new Refusal('noDaysTicked');
+  rows.forEach(({ date }) => date === original?.date || checkLoggableDay(date, present.today));
+}
+
+const UNFILLED = ['startMissing', 'endMissing', 'lengthTooShort'];
+
+/** Among several days, a refusal has to say which day is not filled in. */
+function shiftRefusal(rows, { several, typed }) {
+  const { date, refusal } = rows.find((row) => row.refusal) ?? {};
+  return several && !typed && UNFILLED.includes(refusal?.code)
+    ? new Refusal('dayUnfilled', { date })
+    : refusal;
+}
+
+/**
+ * `rows`, each `{ key, date, fields }` with a priced `draft` or a `refusal`; `drafts`, if all can be
+ * saved; and any refusal under the field that caused it.
+ */
+export function readEntryValues(values, suggestion, context) {
+  const { book, present, original } = context;
+  const { personId } = values;
+  const standingRate = original?.rateCentsSnapshot ?? personIn(book, personId)?.rateCents ?? 0;
+  const rate = attempt(() => (values.rate === null ? standingRate : readRate(values.rate)));
+  const rateCents = rate.value ?? standingRate;
+
+  const rows = rowsOf(values, suggestion, context).map((row) => {
+    const { value, refusal } = attempt(() =>
+      draftEntry(
+        { personId, date: row.date, shift: readShift(row.fields), rateCents },
+        present,
+        original,
+      ),
+    );
+    return {
+      ...row,
+      refusal,
+      draft: value && { ...value, id: original?.id ?? row.key, status: 'unpaid' },
+    };
   });
-}
-
-/** A priced draft for each day, and any refusal under the field that caused it. */
-export function readEntryFields(values, context) {
-  const dates = attempt(() => readDates(values, context.present.today, context.original));
-  const drafts = attempt(() => draftEach(values, dates.value ?? [], context));
-  const note = attempt(() => readNote(values.note));
+  const date = attempt(() => checkDates(rows, context)).refusal;
+  const shift = date ? undefined : shiftRefusal(rows, values);
   return {
-    drafts: drafts.value ?? [],
-    refusals: { date: dates.refusal, shift: drafts.refusal, note: note.refusal },
+    rows,
+    rateCents,
+    drafts: rate.refusal || date || shift ? [] : rows.map((row) => row.draft),
+    refusals: {
+      rate: rate.refusal,
+      date,
+      shift,
+      note: attempt(() => readNote(values.note)).refusal,
+    },
   };
 }

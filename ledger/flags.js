@@ -1,47 +1,96 @@
 // Reasons to look at an entry twice before paying it. None of them ever blocks a change.
-import { entriesBetween, personIn } from './book';
-import { addDays } from './days';
-import { clockSpan } from './shifts';
-import { grouped } from './totals';
+import { entriesBefore, entriesBetween, entriesFor, firstPassing, personIn } from './book';
+import { addDays, HALF_DAY } from './days';
+import { clockSpan, hasStarted, isTimed, shiftKey, spansMeet } from './shifts';
 
-function overlap(a, b) {
-  const [first, second] = [clockSpan(a.date, a), clockSpan(b.date, b)];
-  return first.start < second.end && second.start < first.end;
+const ABOUT_AS_LONG = 60;
+
+function clashOf(entry, other) {
+  const isSameDay = other.date === entry.date;
+  if (isSameDay && shiftKey(entry) === shiftKey(other))
+    return other.status === 'paid' ? 'twicePaid' : 'twice';
+  if (!isTimed(entry) || !isTimed(other)) return isSameDay && 'sameDay';
+  return spansMeet(clockSpan(entry.date, entry), clockSpan(other.date, other)) && 'overlap';
 }
 
-/** The same person's entries that `entry` overlaps, and those it may repeat for want of times. */
-export function clashesOf(book, entry) {
+/** `{ name, other }` for each entry of the same person that this one repeats or overlaps, or may. */
+function clashesOf(book, entry, drafts) {
   const { id, personId, date } = entry;
-  const nearby = entriesBetween(book, addDays(date, -1), addDays(date, 1), personId).filter(
-    (other) => other.id !== id,
+  return [...entriesBetween(book, addDays(date, -1), addDays(date, 1), personId), ...drafts]
+    .filter((other) => other.id !== id)
+    .map((other) => ({ name: clashOf(entry, other), other }));
+}
+
+/** Whether at least two of `entries` before `entry` were about `minutes` long. */
+function hasPrecedent(entries, entry, minutes) {
+  const isPrecedent = (other) =>
+    Math.abs(other.minutes - minutes) <= ABOUT_AS_LONG &&
+    other.date < entry.date &&
+    other.id !== entry.id;
+  return firstPassing(entries, isPrecedent, 2).length === 2;
+}
+
+const isUnusuallyLong = (book, entry) =>
+  entry.minutes > HALF_DAY && !hasPrecedent(entriesFor(book, entry.personId), entry, entry.minutes);
+
+/** For someone who works over twelve hours, AM for PM makes a shift twelve hours too short. */
+function isUnusuallyShort(book, entry) {
+  const recent = isTimed(entry) ? entriesBefore(book, entry.date, entry.personId, 20) : [];
+  return (
+    hasPrecedent(recent, entry, entry.minutes + HALF_DAY) &&
+    !hasPrecedent(recent, entry, entry.minutes)
   );
-  const bothTimed = (other) => entry.startTime !== null && other.startTime !== null;
-  return {
-    overlaps: nearby.filter((other) => bothTimed(other) && overlap(entry, other)),
-    repeats: nearby.filter((other) => !bothTimed(other) && other.date === date),
-  };
 }
 
-export const needsRepricing = (entry, book) =>
-  entry.status === 'unpaid' &&
-  entry.rateCentsSnapshot !== personIn(book, entry.personId)?.rateCents;
+const currentRateOf = (book, entry) => personIn(book, entry.personId)?.rateCents;
 
-/** The names of an entry's flags. `unpaidBySync` lists entries whose paid mark lost a conflict. */
-export function flagsOf(book, entry, today, unpaidBySync = []) {
+export const isAtOtherRate = (book, entry) =>
+  entry.status !== 'paid' && entry.rateCentsSnapshot !== currentRateOf(book, entry);
+
+/** A somewhat higher rate is no slip: it is a date night's, or a second child's. */
+function isAtOddRate(book, entry) {
+  const current = currentRateOf(book, entry);
+  return entry.rateCentsSnapshot < current || entry.rateCentsSnapshot > 2 * current;
+}
+
+/** What Use current rate changes: the entries flagged for their rate, or else all that differ. */
+export function entriesToReprice(book, entries) {
+  const differing = entries.filter((entry) => isAtOtherRate(book, entry));
+  const flagged = differing.filter((entry) => isAtOddRate(book, entry));
+  return flagged.length > 0 ? flagged : differing;
+}
+
+/** Whether an edit should offer the current rate ahead of the entry's own. */
+export const prefersCurrentRate = (book, entry) =>
+  entry.status !== 'paid' && isAtOddRate(book, entry);
+
+/**
+ * The flags of an entry or a draft, each `{ name, other }`. `unpaidBySync` lists entries whose paid
+ * mark lost a conflict, and `drafts` those about to be saved with this one.
+ */
+export function flagsOf(book, entry, { present, unpaidBySync = [], drafts = [] }) {
   if (entry.status === 'paid') return [];
-  const { overlaps, repeats } = clashesOf(book, entry);
-  const isCopy = (other) => other.startTime === entry.startTime && other.endTime === entry.endTime;
+  const flag = (name, isRaised) => ({ name: isRaised && name });
   return [
-    unpaidBySync.includes(entry.id) && 'wasPaid',
-    overlaps.length > 0 && 'overlap',
-    (repeats.length > 0 || overlaps.some(isCopy)) && 'twice',
-    entry.date > today && 'future',
-    needsRepricing(entry, book) && 'otherRate',
-  ].filter(Boolean);
+    flag('wasPaid', unpaidBySync.includes(entry.id)),
+    flag('long', isUnusuallyLong(book, entry)),
+    flag('short', isUnusuallyShort(book, entry)),
+    ...clashesOf(book, entry, drafts),
+    flag(
+      entry.date > present.today ? 'future' : 'notStarted',
+      !hasStarted(entry.date, entry, present),
+    ),
+    flag('oddRate', isAtOddRate(book, entry)),
+  ].filter(({ name }) => name);
 }
 
-/** `[flag, count]` for each flag that any of `entries` has. */
-export function countFlags(book, entries, today, unpaidBySync) {
-  const flags = entries.flatMap((entry) => flagsOf(book, entry, today, unpaidBySync));
-  return [...grouped(flags, (flag) => flag)].map(([flag, all]) => [flag, all.length]);
+/** `{ entry, name, other }` for each flag of `entries`, with one for a pair that is among them. */
+export function warningsOf(book, entries, context) {
+  const seen = new Set();
+  return entries.flatMap((entry) => {
+    seen.add(entry.id);
+    return flagsOf(book, entry, context)
+      .filter(({ other }) => !seen.has(other?.id))
+      .map((flag) => ({ entry, ...flag }));
+  });
 }

@@ -1,13 +1,11 @@
 // The rules that every change made on this device must pass, whichever action made it.
 import { canAddPerson, canChangePerson, whyNoTime } from './access';
-import { personIn } from './book';
-import { isWellFormed, kindOf } from './records';
+import { isLive, personIn } from './book';
+import { isWellFormed } from './records';
 import { Refusal } from './refusal';
 
 /** Marks a plan that only puts records back where they belong, which needs no Pro. */
 export const asRepair = (plan) => Object.assign(plan, { isRepair: true });
-
-const isLive = (record, kind) => kindOf(record) === kind && !record.deleted;
 
 function guardAccess(book, records, isPro, arriving) {
   if (arriving.length > 0 && !canAddPerson(book, isPro)) throw new Refusal('freeLimit');

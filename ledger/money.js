@@ -31,13 +31,15 @@ export function checkRate(cents) {
   return cents;
 }
 
-/** Reads an hourly rate typed with either decimal sign, and with or without a currency. */
-export function readRate(typed) {
+/** Reads a rate or an amount typed with either decimal sign, and with or without a currency. */
+export function readCents(typed) {
   const text = plainNumber(typed);
   if (!text) throw new Refusal('rateMissing');
   const number = text.replace(PER_HOUR, '').replace(CURRENCY_AT_EDGE, '');
   if (/^-\D?[\d.,]/.test(number)) throw new Refusal('rateNotPositive');
   const [whole, fraction = ''] = splitDecimal(number.replace(/[.,]-$/, ''));
   if (fraction.length > 2) throw new Refusal('rateDecimals');
-  return checkRate(Number(whole) * 100 + Number(fraction.padEnd(2, '0')));
+  return Number(whole) * 100 + Number(fraction.padEnd(2, '0'));
 }
+
+export const readRate = (typed) => checkRate(readCents(typed));

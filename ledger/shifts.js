@@ -12,6 +12,13 @@ export const timeAt = (minute) => new Date(minute * MINUTE_MS).toISOString().sli
 
 export const isTimed = (shift) => shift.startTime !== null;
 
+/** Equal for two shifts with the same times, or without times and of the same length. */
+export const shiftKey = (shift) =>
+  isTimed(shift) ? `${shift.startTime}-${shift.endTime}` : String(shift.minutes);
+
+export const hasStarted = (date, shift, { today, time }) =>
+  date < today || (date === today && !(isTimed(shift) && shift.startTime > time));
+
 export const endsNextDay = (shift) => isTimed(shift) && shift.endTime < shift.startTime;
 
 /** Where a timed shift lies on the wall clock, in minutes from its day's midnight. */

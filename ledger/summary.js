@@ -13,9 +13,10 @@ export function summarise(book, unit, { from, to }) {
     : daysFrom(from, dayNumber(to) - dayNumber(from) + 1);
   return {
     totals: totalsOf(entries),
-    people: book.people
-      .filter((person) => !person.archived || ofPerson.has(person.id))
-      .map((person) => ({ person, totals: totalsOf(ofPerson.get(person.id) ?? []) })),
+    people: [
+      ...book.people.filter((person) => !person.archived),
+      ...book.people.filter((person) => person.archived && ofPerson.has(person.id)),
+    ].map((person) => ({ person, totals: totalsOf(ofPerson.get(person.id) ?? []) })),
     bars: barDays.map((day) => ({ day, minutes: totalsOf(ofBar.get(day) ?? []).all.minutes })),
   };
 }

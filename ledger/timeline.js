@@ -1,7 +1,7 @@
 // The day timeline's geometry, in clock minutes from the day's midnight.
 import { entriesBetween } from './book';
 import { addDays, DAY_MINUTES, dayNumber } from './days';
-import { clockSpan, timeAt } from './shifts';
+import { clockSpan, isTimed, timeAt } from './shifts';
 
 export const STEP_MINUTES = 15;
 
@@ -35,24 +35,40 @@ function sideBySide(blocks) {
   }));
 }
 
-/** A person's day: a block for each timed entry, at least `shortest` tall, and the untimed ones. */
+/** A short block's target grows down, or up where the next block is near. */
+function withTargets(blocks, shortest) {
+  let floor = 0;
+  return blocks.map((block, index) => {
+    const { start, end } = block;
+    const ceiling = blocks.slice(index + 1).find((next) => next.start >= end)?.start ?? DAY_MINUTES;
+    const raised = Math.min(start, ceiling - shortest);
+    const top = raised >= floor ? raised : Math.min(start, DAY_MINUTES - shortest);
+    floor = Math.max(floor, end, top + shortest);
+    return { ...block, top, bottom: Math.max(end, top + shortest) };
+  });
+}
+
+/**
+ * A person's day: its own `entries`, the `untimed` among them, and a block for each timed one and
+ * for last night's tail. A block runs from `start` to `end`, within a target at least `shortest` tall.
+ */
 export function layOutDay(book, personId, day, shortest) {
   const midnight = dayNumber(day) * DAY_MINUTES;
-  const entries = entriesBetween(book, addDays(day, -1), day, personId).reverse();
-  const blocks = entries
-    .filter((entry) => entry.startTime !== null)
+  const nearby = entriesBetween(book, addDays(day, -1), day, personId).reverse();
+  const blocks = nearby
+    .filter(isTimed)
     .map((entry) => ({ entry, ...clockSpan(entry.date, entry) }))
     .filter(({ end }) => end > midnight)
-    .map(({ entry, start, end }) => {
-      const top = Math.min(Math.max(start - midnight, 0), DAY_MINUTES - shortest);
-      return {
-        entry,
-        top,
-        bottom: Math.min(Math.max(end - midnight, top + shortest), DAY_MINUTES),
-      };
-    });
+    .map(({ entry, start, end }) => ({
+      entry,
+      isTail: start < midnight,
+      start: Math.max(start - midnight, 0),
+      end: Math.min(end - midnight, DAY_MINUTES),
+    }));
+  const entries = nearby.filter((entry) => entry.date === day);
   return {
-    blocks: sideBySide(blocks),
-    untimed: entries.filter((entry) => entry.startTime === null && entry.date === day),
+    entries,
+    untimed: entries.filter((entry) => !isTimed(entry)),
+    blocks: sideBySide(withTargets(blocks, shortest)),
   };
 }

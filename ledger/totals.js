@@ -34,6 +34,9 @@ export function grouped(items, keyOf) {
 
 export const byPerson = (entries) => grouped(entries, (entry) => entry.personId);
 
+/** The days on which `entries` were worked, oldest first. */
+export const daysOf = (entries) => [...new Set(entries.map((entry) => entry.date))].sort();
+
 /** What is owed to `people` together. */
 export const owedTo = (book, people) =>
   people.reduce((cents, person) => cents + book.totals[person.id].unpaid.cents, 0);

@@ -1,8 +1,10 @@
 // Amounts, lengths, days and times as the user's region writes them.
 import { cached } from '@/ledger/cached';
+import { daysFrom, monthsLater } from '@/ledger/days';
 import { plainDecimal } from '@/ledger/money';
 import { endsNextDay } from '@/ledger/shifts';
 
+const A_SUNDAY = '2023-01-01';
 const TWO_DECIMALS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
 const DAY_STYLES = {
   day: { weekday: 'short', month: 'short', day: 'numeric' },
@@ -10,8 +12,10 @@ const DAY_STYLES = {
   date: { month: 'short', day: 'numeric' },
   dateWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
   weekday: { weekday: 'short' },
+  weekdayName: { weekday: 'long' },
   weekdayInitial: { weekday: 'narrow' },
   month: { month: 'short' },
+  monthName: { month: 'long' },
   monthInitial: { month: 'narrow' },
   monthWithYear: { month: 'long', year: 'numeric' },
   year: { year: 'numeric' },
@@ -28,21 +32,22 @@ export function createFormats({ region, currency, thisYear, t }) {
     (style) => new Intl.NumberFormat(region.numberLocale, numberStyles[style]),
   );
   // A day parses as midnight UTC, so it is shown in UTC and cannot slip with the device's zone.
-  const days = cached(
+  const dayFormats = cached(
     (style) =>
       new Intl.DateTimeFormat(region.dateLocale, { ...DAY_STYLES[style], timeZone: 'UTC' }),
   );
-  const dayAs = (style, day) => days(style).format(new Date(day));
+  const dayAs = (style, day) => dayFormats(style).format(new Date(day));
   const inThisYear = (day) => day.startsWith(thisYear);
 
   const money = (cents) => numbers('money').format(cents / 100);
   const figure = (cents) => numbers('figure').format(cents / 100);
+  const count = (value) => numbers('count').format(value);
   const day = cached((value) => dayAs(inThisYear(value) ? 'day' : 'dayWithYear', value));
 
   const length = cached((total) => {
     const [hours, minutes] = [Math.floor(total / 60), total % 60];
     const key = minutes === 0 ? 'hours' : hours === 0 ? 'minutes' : 'both';
-    return t(`length.${key}`, { hours: numbers('count').format(hours), minutes });
+    return t(`length.${key}`, { hours: count(hours), minutes: count(minutes) });
   });
 
   function clockText(value, digits) {
@@ -68,6 +73,23 @@ export function createFormats({ region, currency, thisYear, t }) {
     return t('time.days', { from: dayAs(sameYear ? 'date' : style, from), to: dayAs(style, to) });
   }
 
+  const rate = (cents) => t('money.perHour', { rate: money(cents) });
+
+  /** An entry's times, if it has them, and its length. */
+  const shift = (entry) =>
+    [entry.startTime && times(entry), length(entry.minutes)].filter(Boolean).join(' · ');
+
+  /** One of `warningsOf`, in full. */
+  function warning({ entry, name, other }, { withDay } = {}) {
+    const text = t(`warning.${name}`, {
+      length: length(entry.minutes),
+      rate: rate(entry.rateCentsSnapshot),
+      day: other && day(other.date),
+      shift: other && shift(other),
+    });
+    return withDay ? t('warning.onDay', { day: day(entry.date), text }) : text;
+  }
+
   return {
     money,
     length,
@@ -75,24 +97,36 @@ export function createFormats({ region, currency, thisYear, t }) {
     /** A whole hour, as short as the clock allows. */
     hour: (value) => clockText(value, ''),
     times,
+    timesOrLength: (entry) => (entry.startTime ? times(entry) : length(entry.minutes)),
     day,
     dayAs,
+    /** The names of the months from January, and of the weekdays from Sunday. */
+    calendar: cached(() => ({
+      months: Array.from({ length: 12 }, (_, month) =>
+        dayAs('monthName', monthsLater(A_SUNDAY, month)),
+      ),
+      weekdays: daysFrom(A_SUNDAY, 7).map((value) => dayAs('weekdayName', value)),
+    })),
     dayRange,
+    /** A few days by name, or many by their number and range. */
+    days: (all) =>
+      all.length <= 2
+        ? all.map(day).join('; ')
+        : t('time.someDays', { count: all.length, range: dayRange(all[0], all.at(-1)) }),
     figure,
     signedMoney: (cents) => (cents > 0 ? `+${money(cents)}` : money(cents)),
-    rate: (cents) => t('money.perHour', { rate: money(cents) }),
+    rate,
     /** Cents as they would be typed into a field. */
     typed: (cents) => plainDecimal(cents).replace('.', region.decimalSeparator),
-    /** An entry's times, if it has them, and its length. */
-    shift: (entry) =>
-      [entry.startTime && times(entry), length(entry.minutes)].filter(Boolean).join(' · '),
-    working: (minutes, rateCents, cents) =>
+    shift,
+    working: ({ minutes, rateCentsSnapshot, amountCents }) =>
       t('money.working', {
         length: length(minutes),
-        rate: figure(rateCents),
-        amount: figure(cents),
+        rate: figure(rateCentsSnapshot),
+        amount: figure(amountCents),
       }),
+    warning,
     /** A tally from `ledger/totals`, without its money. */
-    tally: ({ count, minutes }) => t('review.tally', { count, length: length(minutes) }),
+    tally: (tally) => t('review.tally', { count: tally.count, length: length(tally.minutes) }),
   };
 }

@@ -1,4 +1,7 @@
-// In the browser, sharing a file is a download.
+// In the browser, sharing text copies it, and sharing a file is a download.
+import { copyText } from './clipboard';
+
+export const shareText = (text) => copyText(text).then(() => 'copied');
 
 let lastUrl;
 

@@ -1,31 +1,44 @@
 // The Entries tab: everyone's entries, to search, filter and mark.
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { ChipGroup, personOptions } from '@/components/Chip';
+import { IconButton } from '@/components/Button';
 import { SearchBox } from '@/components/fields/TextField';
 import { Page } from '@/components/page/Page';
+import { PersonChips } from '@/components/PersonChips';
 import { ReviewList } from '@/components/review/ReviewList';
 import { StatusFilter } from '@/components/review/StatusFilter';
+import { Hint } from '@/components/Text';
+import { palette } from '@/constants/palette';
+import { useNames } from '@/hooks/useNames';
 import { useReviewRows } from '@/hooks/useReviewRows';
 import { useSelection } from '@/hooks/useSelection';
-import { useBook, usePerson } from '@/hooks/useStores';
+import { useBook, useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
+import { peopleTakingTime } from '@/ledger/access';
 
-export default function EntriesScreen() {
+export default function EntriesScreen({ navigation }) {
   const { t } = useWords();
   const book = useBook();
+  const names = useNames();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('all');
   const [chosenId, setChosenId] = useState('');
   // Everyone again, should the chosen person be deleted.
-  const personId = usePerson(chosenId)?.id ?? '';
+  const personId = chosenId in names ? chosenId : '';
   const list = useReviewRows({ personId, status, query });
   const selection = useSelection(list);
 
+  // Time goes to the person in view, or else to whoever worked last.
+  const takers = peopleTakingTime(book, useIsPro()).map(({ id }) => id);
+  const takerId = [personId, book.entries[0]?.personId, takers[0]].find((id) =>
+    takers.includes(id),
+  );
+
   function emptyReason() {
-    if (book.entries.length === 0) return 'none';
-    if (personId && book.totals[personId].all.count === 0) return 'person';
-    return query.trim() ? 'search' : status;
+    if (list.entries.length === 0) return personId ? 'person.all' : 'none';
+    if (query.trim()) return 'search';
+    return personId ? `person.${status}` : status;
   }
 
   return (
@@ -33,7 +46,11 @@ export default function EntriesScreen() {
       <ReviewList
         list={list}
         selection={selection}
-        emptyText={t(`review.empty.${emptyReason()}`, { query: query.trim() })}
+        emptyText={t(`review.empty.${emptyReason()}`, {
+          query: query.trim(),
+          name: names[personId],
+        })}
+        contentStyle={styles.content}
         header={
           <>
             <SearchBox
@@ -43,10 +60,10 @@ export default function EntriesScreen() {
               onChangeText={setQuery}
             />
             {book.people.length > 1 && (
-              <ChipGroup
+              <PersonChips
                 scrolls
-                label={t('form.person')}
-                options={[{ value: '', label: t('form.everyone') }, ...personOptions(book.people)]}
+                everyone
+                people={book.people}
                 value={personId}
                 onChange={setChosenId}
               />
@@ -56,9 +73,42 @@ export default function EntriesScreen() {
               onChange={setStatus}
               onSelect={!selection.isOn && list.rows.length > 0 && selection.start}
             />
+            {list.foundCount > 0 && (
+              <Hint role="status" testID="found-count">
+                {t('entries.found', { count: list.foundCount })}
+              </Hint>
+            )}
           </>
+        }
+        bar={
+          takerId && (
+            <IconButton
+              label={t('entry.logTime')}
+              testID="entries-log-time"
+              icon="add"
+              size={32}
+              color={palette.onColor}
+              style={styles.add}
+              onPress={() => navigation.navigate('Entry', { personId: takerId })}
+            />
+          )
         }
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of the round button.
+  content: { paddingBottom: 80 },
+  add: {
+    position: 'absolute',
+    right: 24,
+    bottom: 20,
+    width: 56,
+    height: 56,
+    borderRadius: 28,
+    backgroundColor: palette.action,
+    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.3)',
+  },
+});

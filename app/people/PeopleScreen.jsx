@@ -1,14 +1,15 @@
-// The People tab: the total owed and a card for each person, or the welcome when there is nobody.
+// The People tab: what is owed, a card for each person and the latest entries, or the welcome.
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Page } from '@/components/page/Page';
+import { ReadOnlyBanner } from '@/components/ReadOnlyBanner';
 import { Hint } from '@/components/Text';
 import { TotalCard } from '@/components/TotalCard';
 import { Welcome } from '@/components/Welcome';
-import { palette } from '@/constants/palette';
+import { colorsOf, palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 import { useBook, useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
@@ -16,6 +17,7 @@ import { canAddPerson } from '@/ledger/access';
 import { owedTo } from '@/ledger/totals';
 
 import { SyncBanners } from '../sync/SyncBanners';
+import { LatestEntries } from './LatestEntries';
 import { PersonCard } from './PersonCard';
 
 export function PeopleScreen({ navigation }) {
@@ -50,24 +52,50 @@ export function PeopleScreen({ navigation }) {
   const active = book.people.filter((person) => !person.archived);
   const archived = book.people.filter((person) => person.archived);
   const owedToArchived = owedTo(book, archived);
+  // With one person, their card is the total.
+  const isOnly = book.people.length === 1 && active.length === 1;
+  const colors = colorsOf(book.people);
   const card = (person) => (
-    <PersonCard key={person.id} person={person} unpaid={book.totals[person.id].unpaid} />
+    <PersonCard
+      key={person.id}
+      person={person}
+      isOnly={isOnly}
+      color={isOnly ? palette.total : colors[person.id]}
+    />
   );
 
   return (
-    <Page title={t('people.title')}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <TotalCard
-          label={t('people.totalOwed')}
-          amount={format.money(owedTo(book, book.people))}
-          detail={
-            owedToArchived > 0 &&
-            t('people.includesArchived', { amount: format.money(owedToArchived) })
-          }
-          testID="total-owed"
+    <Page
+      title={t('people.title')}
+      action={
+        <Button
+          pill
+          kind="link"
+          icon="person-add-outline"
+          label={t('people.addShort')}
+          aria-label={t('people.add')}
+          testID="add-person"
+          onPress={add}
         />
+      }
+    >
+      <ScrollView contentContainerStyle={shared.content}>
+        {isOnly ? (
+          card(active[0])
+        ) : (
+          <TotalCard
+            label={t('people.totalOwed')}
+            amount={format.money(owedTo(book, book.people))}
+            detail={
+              owedToArchived > 0 &&
+              t('people.includesArchived', { amount: format.money(owedToArchived) })
+            }
+            testID="total-owed"
+          />
+        )}
         <SyncBanners />
-        {active.map(card)}
+        {!isPro && book.people.length > 1 && <ReadOnlyBanner />}
+        {!isOnly && active.map(card)}
         {active.length === 0 && <Hint style={shared.centred}>{t('people.allArchived')}</Hint>}
         {archived.length > 0 && (
           <Chip
@@ -80,32 +108,10 @@ export function PeopleScreen({ navigation }) {
           />
         )}
         {showsArchived && archived.map(card)}
+        <LatestEntries />
       </ScrollView>
-      <IconButton
-        label={t('people.add')}
-        testID="add-person"
-        icon="add"
-        size={32}
-        color={palette.onColor}
-        style={styles.add}
-        onPress={add}
-      />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  // The last card scrolls clear of the floating button.
-  content: { ...shared.content, paddingBottom: 92 },
-  toggle: { alignSelf: 'center' },
-  add: {
-    position: 'absolute',
-    right: 24,
-    bottom: 20,
-    width: 56,
-    height: 56,
-    borderRadius: 28,
-    backgroundColor: palette.action,
-    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.3)',
-  },
-});
+const styles = StyleSheet.create({ toggle: { alignSelf: 'center' } });

@@ -1,30 +1,50 @@
-// A person on the People page: who they are, what they are owed, and the two everyday actions.
+// A person on the People page: what they are owed, where logging stands, and the everyday actions.
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Hint, Text } from '@/components/Text';
+import { MissedDays } from '@/components/MissedDays';
 import { Touchable } from '@/components/taps/Touchable';
-import { colorOfPerson } from '@/constants/palette';
+import { Hint, Text } from '@/components/Text';
 import { shared } from '@/constants/styles';
-import { useCanChange, useWhyNoTime } from '@/hooks/useStores';
+import { useNames } from '@/hooks/useNames';
+import { useBook, useCanChange, useToday, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
+import { lastDayWorked } from '@/ledger/attendance';
 
-export const PersonCard = memo(function PersonCard({ person, unpaid }) {
+function standingOf(entries, today, { t, format }) {
+  if (entries.length === 0) return t('people.neverWorked');
+  if (entries[0].date < today) return t('people.lastWorked', { day: format.day(entries[0].date) });
+  return t('people.workedToday', { shifts: entries.map(format.timesOrLength).join(', ') });
+}
+
+/** The `isOnly` person's card stands in for the total. */
+export function PersonCard({ person, isOnly, color }) {
   const navigation = useNavigation();
-  const { t, format } = useWords();
-  const canChange = useCanChange(person.id);
-  const takesTime = !useWhyNoTime(person.id);
-  const { id: personId, name } = person;
+  const words = useWords();
+  const { t, format } = words;
+  const book = useBook();
+  const today = useToday();
+  const personId = person.id;
+  const name = useNames()[personId];
+  const canChange = useCanChange(personId);
+  const takesTime = !useWhyNoTime(personId);
+  const { unpaid } = book.totals[personId];
+  const canPay = canChange && unpaid.count > 0;
+  const owed = format.money(unpaid.cents);
+  const hours = t('people.unpaidHours', { length: format.length(unpaid.minutes) });
   const about = [
     t(`role.${person.role}`),
     format.rate(person.rateCents),
     person.archived && t('people.archived'),
-  ];
+    !canChange && t('people.readOnly'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const log = (params) => navigation.navigate('Entry', params);
 
   return (
-    <View style={[styles.card, { backgroundColor: colorOfPerson(person) }]}>
+    <View testID="person-card" style={[styles.card, { backgroundColor: color }]}>
       <Touchable
         testID="person-row"
         style={styles.row}
@@ -32,17 +52,35 @@ export const PersonCard = memo(function PersonCard({ person, unpaid }) {
       >
         <View style={shared.spread}>
           <Text kind="strong">{name}</Text>
-          <Text kind="amount" testID="person-owed">
-            {format.money(unpaid.cents)}
-          </Text>
+          {isOnly ? (
+            <Hint>{about}</Hint>
+          ) : (
+            <Text kind="amount" testID="person-owed">
+              {owed}
+            </Text>
+          )}
         </View>
-        <View style={shared.spread}>
-          <Hint>{about.filter(Boolean).join(' · ')}</Hint>
-          <Hint>{t('people.unpaidHours', { length: format.length(unpaid.minutes) })}</Hint>
-        </View>
-        {!canChange && <Hint>{t('people.readOnly')}</Hint>}
+        {isOnly ? (
+          <View style={styles.total}>
+            <Text kind="total" testID="total-owed" style={shared.centred}>
+              {owed}
+            </Text>
+            <Text kind="small">
+              {t('people.owedFor', { length: format.length(unpaid.minutes) })}
+            </Text>
+          </View>
+        ) : (
+          <View style={shared.spread}>
+            <Hint>{about}</Hint>
+            <Hint>{hours}</Hint>
+          </View>
+        )}
+        <Text kind="small" testID="person-standing">
+          {standingOf(lastDayWorked(book, personId, today), today, words)}
+        </Text>
       </Touchable>
-      {canChange && (takesTime || unpaid.count > 0) && (
+      <MissedDays personId={personId} name={name} testID="card-catch-up" onCatchUp={log} />
+      {(takesTime || canPay) && (
         <View style={styles.buttons}>
           {takesTime && (
             <Button
@@ -51,10 +89,10 @@ export const PersonCard = memo(function PersonCard({ person, unpaid }) {
               label={t('entry.logTime')}
               aria-label={t('people.logTimeFor', { name })}
               testID="card-log-time"
-              onPress={() => navigation.navigate('Entry', { personId })}
+              onPress={() => log({ personId })}
             />
           )}
-          {unpaid.count > 0 && (
+          {canPay && (
             <Button
               pill
               kind="pay"
@@ -68,10 +106,11 @@ export const PersonCard = memo(function PersonCard({ person, unpaid }) {
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  card: { ...shared.card, padding: 0 },
-  row: { ...shared.lines, padding: 16 },
-  buttons: { ...shared.spread, rowGap: 8, paddingHorizontal: 16, paddingBottom: 16 },
+  card: { ...shared.card, paddingTop: 0 },
+  row: { ...shared.lines, marginHorizontal: -16, padding: 16, paddingBottom: 0 },
+  total: { alignItems: 'center', marginHorizontal: -8, paddingTop: 4, paddingBottom: 8 },
+  buttons: { ...shared.spread, rowGap: 8, marginTop: 10 },
 });

@@ -1,22 +1,40 @@
 // One person: what is owed and the hours behind it, then their entries.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ActionBar, Page } from '@/components/page/Page';
 import { ReadOnlyBanner } from '@/components/ReadOnlyBanner';
 import { ReviewList } from '@/components/review/ReviewList';
 import { StatusFilter } from '@/components/review/StatusFilter';
+import { Touchable } from '@/components/taps/Touchable';
 import { Hint, Text } from '@/components/Text';
 import { TotalCard } from '@/components/TotalCard';
-import { colorOfPerson, palette } from '@/constants/palette';
-import { shared } from '@/constants/styles';
+import { colorsOf, palette } from '@/constants/palette';
+import { shared, TARGET_SIZE } from '@/constants/styles';
+import { useNames } from '@/hooks/useNames';
 import { useReviewRows } from '@/hooks/useReviewRows';
 import { useSelection } from '@/hooks/useSelection';
 import { useBook, useCanChange, usePerson, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
 import { PersonGone } from './PersonGone';
+
+const SMALL_PHONE = 700;
+
+function Note({ text }) {
+  const [isWhole, setWhole] = useState(false);
+  return (
+    <Touchable
+      testID="person-note-text"
+      aria-expanded={isWhole}
+      style={styles.note}
+      onPress={() => setWhole(!isWhole)}
+    >
+      <Hint numberOfLines={isWhole ? undefined : 2}>{text}</Hint>
+    </Touchable>
+  );
+}
 
 const Stat = ({ label, value, testID }) => (
   <View accessible style={styles.stat}>
@@ -29,10 +47,10 @@ const Stat = ({ label, value, testID }) => (
   </View>
 );
 
-function Stats({ person, totals: { paid, all } }) {
+function Stats({ person, color, totals: { paid, all } }) {
   const { t, format } = useWords();
   return (
-    <View style={[styles.stats, { backgroundColor: colorOfPerson(person) }]}>
+    <View style={[styles.stats, { backgroundColor: color }]}>
       <Stat label={t('status.paid')} value={format.money(paid.cents)} testID="paid-amount" />
       <Stat
         label={t('person.totalHours')}
@@ -48,7 +66,10 @@ export default function PersonDetailScreen({ navigation, route }) {
   const { personId, isPayday } = route.params;
   const { t, format } = useWords();
   const person = usePerson(personId);
-  const totals = useBook().totals[personId];
+  const name = useNames()[personId];
+  const book = useBook();
+  const totals = book.totals[personId];
+  const { height } = useWindowDimensions();
   const canChange = useCanChange(personId);
   const takesTime = !useWhyNoTime(personId);
   const [status, setStatus] = useState(isPayday ? 'unpaid' : 'all');
@@ -57,14 +78,14 @@ export default function PersonDetailScreen({ navigation, route }) {
   if (!person) return <PersonGone />;
 
   const open = (screen) => () => navigation.navigate(screen, { personId });
-  // On payday the room goes to the entries being paid.
-  const isPaying = isPayday && selection.isOn;
+  // On payday, and in any selection on a small phone, the room goes to the entries.
+  const isTight = selection.isPayday || (selection.isOn && height < SMALL_PHONE);
   const canSelect = canChange && !selection.isOn && list.rows.length > 0;
 
   return (
     <Page
       hasBack
-      title={person.name}
+      title={name}
       action={
         canChange && (
           <Button
@@ -80,19 +101,22 @@ export default function PersonDetailScreen({ navigation, route }) {
       <ReviewList
         list={list}
         selection={selection}
-        emptyText={t(`review.empty.${totals.all.count === 0 ? 'person' : status}`)}
+        emptyText={t(`review.empty.person.${totals.all.count === 0 ? 'all' : status}`, { name })}
         header={
           <>
             <TotalCard
-              label={t('person.owed', { name: person.name })}
+              isSlim={isTight}
+              label={t(isTight ? 'person.owedShort' : 'person.owed', { name })}
               amount={format.money(totals.unpaid.cents)}
               detail={t('people.unpaidHours', { length: format.length(totals.unpaid.minutes) })}
               testID="unpaid-amount"
             />
-            {!isPaying && <Stats person={person} totals={totals} />}
+            {!isTight && (
+              <Stats person={person} color={colorsOf(book.people)[personId]} totals={totals} />
+            )}
             {!canChange && <ReadOnlyBanner />}
-            {person.archived && <Hint>{t('refusal.archived')}</Hint>}
-            {person.note !== '' && <Hint>{person.note}</Hint>}
+            {!isTight && person.archived && <Hint>{t('refusal.archived')}</Hint>}
+            {!isTight && person.note !== '' && <Note text={person.note} />}
             <StatusFilter
               value={status}
               onChange={setStatus}
@@ -129,5 +153,6 @@ export default function PersonDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   stats: { ...shared.wrap, padding: 10, borderRadius: 16 },
+  note: { minHeight: TARGET_SIZE, justifyContent: 'center', marginVertical: -6 },
   stat: { flexGrow: 1, maxWidth: '100%', alignItems: 'center' },
 });

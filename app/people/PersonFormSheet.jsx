@@ -1,5 +1,4 @@
 // The sheet for adding or editing a person.
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -17,9 +16,8 @@ import { ROLES } from '@/ledger/records';
 export default function PersonFormSheet({ route }) {
   const { t, format } = useWords();
   const currency = useCurrency();
-  const [person] = useState(usePerson(route.params?.personId));
-  const form = usePersonForm(person);
-  const { values, errors } = form;
+  const form = usePersonForm(usePerson(route.params?.personId));
+  const { person, values, errors } = form;
 
   return (
     <Sheet

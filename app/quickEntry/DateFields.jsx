@@ -13,31 +13,29 @@ import { addDays, lastLoggableDay } from '@/ledger/days';
 
 import { DayToggles } from './DayToggles';
 
-export function DateFields({ form, allowsSeveral }) {
+export function DateFields({ form }) {
   const { t } = useWords();
   const today = useToday();
-  const { several, date } = form.values;
-  const dayChip = (name, day) => (
-    <Chip
-      label={t(`entry.${name}`)}
-      testID={`entry-${name}`}
-      chosen={date === day}
-      onPress={() => form.setContext({ date: day })}
-    />
-  );
+  const { several } = form.values;
+  const { date } = form.suggestion;
+  const near = { today, yesterday: addDays(today, -1) };
+  const nearName = Object.keys(near).find((name) => near[name] === date);
+  const other = nearName === 'today' ? 'yesterday' : 'today';
 
   return (
     <Field error={form.errors.date}>
-      <View style={[shared.spread, allowsSeveral && styles.heading]}>
-        <Text kind="label">{t(several ? 'entry.days' : 'entry.date')}</Text>
-        {allowsSeveral && (
+      <View style={[shared.spread, !form.original && styles.heading]}>
+        <Text kind="label" testID="entry-day">
+          {t(several ? 'entry.days' : `entry.dateIs.${nearName ?? 'other'}`)}
+        </Text>
+        {!form.original && (
           <Button
             pill
             kind="link"
             icon="calendar-outline"
             label={t(several ? 'entry.oneDay' : 'entry.severalDays')}
             testID="entry-several"
-            onPress={() => form.setContext({ several: !several })}
+            onPress={() => form.set({ several: !several })}
           />
         )}
       </View>
@@ -53,12 +51,13 @@ export function DateFields({ form, allowsSeveral }) {
             max={lastLoggableDay(today)}
             isInvalid={Boolean(form.errors.date)}
             style={shared.grow}
-            onChange={(day) => form.setContext({ date: day })}
+            onChange={(day) => form.set({ date: day })}
           />
-          <View role="radiogroup" aria-label={t('entry.date')} style={[shared.wrap, shared.shrink]}>
-            {dayChip('today', today)}
-            {dayChip('yesterday', addDays(today, -1))}
-          </View>
+          <Chip
+            label={t(`entry.${other}`)}
+            testID={`entry-${other}`}
+            onPress={() => form.set({ date: near[other] })}
+          />
         </View>
       )}
     </Field>

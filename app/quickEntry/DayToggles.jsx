@@ -1,4 +1,4 @@
-// Seven dated toggles for logging one shift on several days, with arrows to other weeks.
+// A calendar week of days to tick, with arrows to other weeks.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,12 +8,19 @@ import { Hint, Text } from '@/components/Text';
 import { Touchable } from '@/components/taps/Touchable';
 import { palette } from '@/constants/palette';
 import { shared, TARGET_SIZE } from '@/constants/styles';
-import { useToday } from '@/hooks/useStores';
+import { useToday, useWeekStart } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { entriesBetween } from '@/ledger/book';
-import { addDays, daysFrom, lastLoggableDay } from '@/ledger/days';
+import {
+  addDays,
+  daysFrom,
+  EARLIEST_DAY,
+  firstDayOfWeek,
+  isDay,
+  lastLoggableDay,
+} from '@/ledger/days';
 
-function DayToggle({ day, isTicked, isLogged, onPress }) {
+function DayToggle({ day, isTicked, isLogged, ...props }) {
   const { t, format } = useWords();
   return (
     <Touchable
@@ -21,8 +28,8 @@ function DayToggle({ day, isTicked, isLogged, onPress }) {
       aria-checked={isTicked}
       aria-label={isLogged ? t('entry.dayLogged', { day: format.day(day) }) : format.day(day)}
       testID={`day-${day}`}
-      style={[styles.day, isTicked && shared.chosen]}
-      onPress={onPress}
+      style={[styles.day, isTicked && shared.chosen, props.disabled && shared.pressed]}
+      {...props}
     >
       <Text kind="caption">{format.dayAs('weekday', day)}</Text>
       <Text kind="strong">{Number(day.slice(8))}</Text>
@@ -36,20 +43,26 @@ function DayToggle({ day, isTicked, isLogged, onPress }) {
 
 export function DayToggles({ form }) {
   const { t, format } = useWords();
-  const { book } = form;
-  const today = useToday();
-  const [last, setLast] = useState(today);
-  const first = addDays(last, -6);
+  const { book, suggestion } = form;
   const { personId, dates } = form.values;
+  const today = useToday();
+  const weekStart = useWeekStart();
+  const [first, setFirst] = useState(() =>
+    firstDayOfWeek(
+      [...dates].sort().at(-1) ?? (isDay(suggestion.date) ? suggestion.date : today),
+      weekStart,
+    ),
+  );
+  const last = addDays(first, 6);
   const logged = new Set(entriesBetween(book, first, last, personId).map((entry) => entry.date));
-  const elsewhere = dates.filter((day) => day < first || day > last).sort();
 
   return (
     <>
       <Stepper
         unit="week"
+        isFirst={first <= EARLIEST_DAY}
         isLast={last >= lastLoggableDay(today)}
-        onStep={(step) => setLast(addDays(last, 7 * step))}
+        onStep={(step) => setFirst(addDays(first, 7 * step))}
       >
         <Text style={shared.centred}>{format.dayRange(first, last)}</Text>
       </Stepper>
@@ -60,14 +73,12 @@ export function DayToggles({ form }) {
             day={day}
             isTicked={dates.includes(day)}
             isLogged={logged.has(day)}
+            disabled={day > lastLoggableDay(today)}
             onPress={() => form.toggleDay(day)}
           />
         ))}
       </View>
       {logged.size > 0 && <Hint>{t('entry.dotMeansLogged')}</Hint>}
-      {elsewhere.length > 0 && (
-        <Hint>{t('entry.alsoTicked', { days: elsewhere.map(format.day).join('; ') })}</Hint>
-      )}
     </>
   );
 }

@@ -1,62 +1,69 @@
-// Quick entry: logs a shift, or edits one.
+// Quick entry: logs a shift or several, or edits one.
+import { View } from 'react-native';
+
 import { Button } from '@/components/Button';
-import { ChipGroup, personOptions } from '@/components/Chip';
 import { NoteField } from '@/components/fields/TextField';
 import { Message } from '@/components/Message';
 import { Sheet } from '@/components/overlay/Sheet';
-import { Text } from '@/components/Text';
+import { useMarkQuestions } from '@/components/review/useMarkQuestions';
 import { shared } from '@/constants/styles';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useEntrySaving } from '@/hooks/useEntrySaving';
-import { useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { whyNoTime } from '@/ledger/access';
 
 import { DateFields } from './DateFields';
-import { ShiftFields } from './ShiftFields';
+import { EntryRemarks } from './EntryRemarks';
 import { EntrySum } from './EntrySum';
+import { OneShift } from './OneShift';
+import { PersonAndRate } from './PersonAndRate';
+import { SeveralShifts } from './SeveralShifts';
 
-export function EntryForm({ original, preset }) {
+export function EntryForm({ opened, preset }) {
   const { t } = useWords();
-  const isPro = useIsPro();
-  const form = useEntryForm(original, preset);
-  const { save, remove } = useEntrySaving(form, original);
-  const { book } = form;
-  const people = book.people.filter(
-    ({ id }) => id === original?.personId || !whyNoTime(book, isPro, id),
-  );
-  const isOnlyPerson = people.length === 1 && people[0].id === form.values.personId;
+  const form = useEntryForm(opened, preset);
+  const { save, savePaid, remove } = useEntrySaving(form, useMarkQuestions().markDrafts);
+  const { original } = form;
 
   return (
     <Sheet
       tall
       title={t(original ? 'entry.editTitle' : 'entry.logTime')}
       onClose={form.close}
-      summary={<EntrySum form={form} original={original} />}
+      summary={
+        <>
+          <EntrySum form={form} />
+          <EntryRemarks form={form} />
+        </>
+      }
       footer={
         <>
           <Message testID="save-error" text={form.failure} />
-          <Button label={t('common.save')} testID="entry-save" onPress={save} />
+          <View style={shared.wrap}>
+            {!original && (
+              <Button
+                pill
+                kind="payLink"
+                label={t('entry.saveAndMarkPaid')}
+                testID="entry-save-paid"
+                onPress={savePaid}
+              />
+            )}
+            <Button
+              label={t('common.save')}
+              testID="entry-save"
+              style={shared.grow}
+              onPress={save}
+            />
+          </View>
         </>
       }
     >
-      {isOnlyPerson ? (
-        <Text kind="strong" style={shared.centred}>
-          {people[0].name}
-        </Text>
-      ) : (
-        <ChipGroup
-          label={t('form.person')}
-          options={personOptions(people)}
-          value={form.values.personId}
-          onChange={(personId) => form.setContext({ personId })}
-        />
-      )}
+      <PersonAndRate form={form} />
       {original?.status === 'paid' && <Message kind="info" text={t('entry.staysPaid')} />}
-      <DateFields form={form} allowsSeveral={!original} />
-      <ShiftFields form={form} />
+      <DateFields form={form} />
+      {form.values.several ? <SeveralShifts form={form} /> : <OneShift form={form} />}
       <NoteField form={form} testID="entry-note" />
-      {original?.status === 'unpaid' && (
+      {original && (
         <Button
           pill
           kind="dangerLink"

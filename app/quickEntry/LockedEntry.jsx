@@ -1,4 +1,4 @@
-// The paid lock: shows an entry that cannot be edited, and the ways to unlock it.
+// The paid lock: shows an entry that cannot be edited, and the two ways to unlock it.
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -7,37 +7,35 @@ import { EntryFacts } from '@/components/EntryFacts';
 import { Message } from '@/components/Message';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ReadOnlyBanner } from '@/components/ReadOnlyBanner';
+import { useMarkQuestions } from '@/components/review/useMarkQuestions';
 import { Hint, Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
-import { useAction } from '@/hooks/useAction';
-import { usePerson } from '@/hooks/useStores';
+import { useMarking } from '@/hooks/useMarking';
+import { useNames } from '@/hooks/useNames';
 import { useWords } from '@/hooks/useWords';
-import { markEntries } from '@/ledger/changes';
+import { entryIn } from '@/ledger/book';
 
 export function LockedEntry({ entry, canChange, onEdit }) {
   const navigation = useNavigation();
   const { t, format } = useWords();
-  const { run, failure } = useAction({ isSheet: true });
-  const person = usePerson(entry.personId);
+  const names = useNames();
+  const { mark, failure } = useMarking({
+    entriesIn: (book) => [entryIn(book, entry.id)].filter(Boolean),
+    questions: useMarkQuestions(),
+    isSheet: true,
+  });
   const isPaid = entry.status === 'paid';
-
-  const markUnpaid = () =>
-    run(() => ({
-      plan: markEntries([entry], 'unpaid'),
-      notice: () =>
-        t('notice.marked.unpaid', { count: 1, amount: format.money(entry.amountCents) }),
-    }));
 
   const unlocks = isPaid ? (
     <>
       <Message testID="save-error" text={failure} />
-      <Button label={t('entry.unpayAndEdit')} testID="unpay-and-edit" onPress={onEdit} />
+      <Button label={t('entry.correct')} testID="unpay-and-edit" onPress={onEdit} />
       <Button
         kind="plain"
-        label={t('review.mark.unpaid')}
+        label={t('entry.notPaid')}
         testID="mark-unpaid"
-        onPress={markUnpaid}
+        onPress={() => mark('unpaid')}
       />
     </>
   ) : (
@@ -50,13 +48,11 @@ export function LockedEntry({ entry, canChange, onEdit }) {
       onClose={() => navigation.goBack()}
       footer={canChange && unlocks}
     >
-      {canChange && isPaid && <Text testID="paid-lock">{t('refusal.paidLocked')}</Text>}
-      <View style={[shared.card, shared.row, { backgroundColor: palette[entry.status] }]}>
-        <EntryFacts entry={entry} name={person?.name} />
+      <View style={[shared.card, shared.lines, { backgroundColor: palette[entry.status] }]}>
+        <EntryFacts entry={entry} name={names[entry.personId]} />
       </View>
-      <Hint style={shared.centred}>
-        {format.working(entry.minutes, entry.rateCentsSnapshot, entry.amountCents)}
-      </Hint>
+      <Hint style={shared.centred}>{format.working(entry)}</Hint>
+      {canChange && isPaid && <Text testID="paid-lock">{t('entry.paidLock')}</Text>}
       {!canChange && <ReadOnlyBanner />}
     </Sheet>
   );

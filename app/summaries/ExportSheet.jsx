@@ -1,10 +1,10 @@
 // The sheet that exports a range of days as a CSV file.
 import { Button } from '@/components/Button';
-import { ChipGroup, personOptions } from '@/components/Chip';
 import { Field } from '@/components/fields/Field';
 import { PickerInput } from '@/components/fields/PickerInput';
 import { Message } from '@/components/Message';
 import { Sheet } from '@/components/overlay/Sheet';
+import { PersonChips } from '@/components/PersonChips';
 import { useExportForm } from '@/hooks/useExportForm';
 import { usePeople } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
@@ -46,9 +46,9 @@ export default function ExportSheet({ navigation, route }) {
       {dayField('from')}
       {dayField('to')}
       <Field label={t('form.person')}>
-        <ChipGroup
-          label={t('form.person')}
-          options={[{ value: '', label: t('form.everyone') }, ...personOptions(people)]}
+        <PersonChips
+          everyone
+          people={people}
           value={form.values.personId}
           onChange={(personId) => form.set({ personId })}
         />

@@ -7,9 +7,10 @@ import { ChipGroup } from '@/components/Chip';
 import { Page } from '@/components/page/Page';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
-import { colorOfPerson, palette } from '@/constants/palette';
+import { colorsOf, palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useNames } from '@/hooks/useNames';
 import { useBook, useIsPro, useToday, useWeekStart } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { addDays, periodAround } from '@/ledger/days';
@@ -28,6 +29,8 @@ function Summary({ unit, from, to, onUnit, onDay }) {
     () => summarise(book, unit, { from, to }),
     [book, unit, from, to],
   );
+  const names = useNames();
+  const colors = colorsOf(book.people);
   const title =
     unit === 'week'
       ? format.dayRange(from, to)
@@ -60,9 +63,9 @@ function Summary({ unit, from, to, onUnit, onDay }) {
       {people.map(({ person, totals }) => (
         <SummaryCard
           key={person.id}
-          title={person.name}
+          title={names[person.id]}
           totals={totals}
-          color={colorOfPerson(person)}
+          color={colors[person.id]}
           testID="summary-person"
         />
       ))}

@@ -3,6 +3,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useAsk } from '@/hooks/useAsk';
 import { useAction } from '@/hooks/useAction';
+import { useNames } from '@/hooks/useNames';
 import { useBook, useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { canAddPerson, peopleTakingTime } from '@/ledger/access';
@@ -13,6 +14,7 @@ export function StrayBanner({ personId, entries }) {
   const { t, format } = useWords();
   const book = useBook();
   const isPro = useIsPro();
+  const names = useNames();
   const ask = useAsk();
   const { run } = useAction();
   // The purge leaves no name, and so nobody to restore.
@@ -40,7 +42,7 @@ export function StrayBanner({ personId, entries }) {
             ? [choice('restorePerson', restorePerson(personId), { name })]
             : []),
           ...others.map((other) =>
-            choice('moveStrays', moveStrays(personId, other.id), { name: other.name }),
+            choice('moveStrays', moveStrays(personId, other.id), { name: names[other.id] }),
           ),
           choice('discardStrays', discardStrays(personId), {}, 'danger'),
         ],

@@ -1,6 +1,6 @@
 // The scrolling grid of one day, with its blocks and the span being dragged.
-import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
@@ -15,13 +15,12 @@ import { attempt } from '@/ledger/refusal';
 import { timeAt } from '@/ledger/shifts';
 import { shiftOfSpan } from '@/ledger/timeline';
 
-import { BlockFace, BlockShape, frameOf } from './Block';
+import { BlockFace, BlockShape, framesOf } from './Block';
 import { HourLines, NowLine } from './HourLines';
 import { GRID_HEIGHT, GRID_MARGIN, LABELS_WIDTH, POINTS_PER_MINUTE } from './scale';
 import { useScrollLock } from './useScrollLock';
 import { useSpanGesture } from './useSpanGesture';
-
-const LEAD_IN_MINUTES = 60;
+import { useWorkInView } from './useWorkInView';
 
 function describeSpan(span, date, rateCents, zone, { format, explain }) {
   if (span.from === span.to) return format.time(timeAt(span.from));
@@ -43,9 +42,8 @@ export function DayGrid({
   const words = useWords();
   const zone = useLedger((state) => state.present.zone);
   const scroller = useAnimatedRef();
-  const { width } = useWindowDimensions();
-  const [viewHeight, setViewHeight] = useState(0);
-  const { gesture, liveSpan, span } = useSpanGesture({
+  const [{ width, height: viewHeight }, setSize] = useState({ width: 0, height: 0 });
+  const { gesture, liveSpan, span, scrollY, onScroll } = useSpanGesture({
     scroller,
     viewHeight,
     isEnabled: !lockedText,
@@ -62,21 +60,12 @@ export function DayGrid({
     };
   });
 
-  const showWork = useEffectEvent(() => {
-    const minute = blocks.find(({ entry }) => entry.date === day)?.top ?? usualStartMinute;
-    scroller.current?.scrollTo({
-      y: Math.max(0, minute - LEAD_IN_MINUTES) * POINTS_PER_MINUTE,
-      animated: false,
-    });
-  });
-  const isMeasured = viewHeight > 0;
-  useEffect(() => {
-    if (isMeasured) showWork();
-  }, [day, isMeasured]);
+  useWorkInView({ scroller, scrollY, viewHeight, day, blocks, usualStartMinute });
 
-  const framed = blocks.map((block) => ({
-    entry: block.entry,
-    frame: frameOf(block, width),
+  const framed = blocks.map(({ entry, isTail, ...block }) => ({
+    entry,
+    isTail,
+    ...framesOf(block, width),
   }));
 
   return (
@@ -104,7 +93,9 @@ export function DayGrid({
         ref={scroller}
         testID="timeline-scroll"
         tabIndex={0}
-        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
       >
         <View style={styles.grid}>
           <Svg
@@ -125,7 +116,7 @@ export function DayGrid({
             <View testID="timeline-grid" collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
           {framed.map((block) => (
-            <BlockFace key={block.entry.id} {...block} day={day} onOpen={onOpen} />
+            <BlockFace key={block.entry.id} {...block} onOpen={onOpen} />
           ))}
           <Animated.View style={[styles.span, spanStyle]} />
         </View>
@@ -137,7 +128,7 @@ export function DayGrid({
 const styles = StyleSheet.create({
   guide: {
     justifyContent: 'center',
-    minHeight: 48,
+    minHeight: 40,
     paddingVertical: 4,
     paddingHorizontal: PAGE_PADDING,
     borderBottomWidth: 1,

@@ -6,14 +6,18 @@ import { Chip } from '@/components/Chip';
 import { PickerInput } from '@/components/fields/PickerInput';
 import { Page } from '@/components/page/Page';
 import { Stepper } from '@/components/Stepper';
-import { PAGE_PADDING, shared } from '@/constants/styles';
+import { Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
+import { PAGE_PADDING, shared } from '@/constants/styles';
+import { useNames } from '@/hooks/useNames';
 import { useBook, usePerson, useToday, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { addDays, checkLoggableDay, EARLIEST_DAY, lastLoggableDay } from '@/ledger/days';
-import { usualStartMinute } from '@/ledger/habits';
 import { attempt } from '@/ledger/refusal';
+import { minuteOf } from '@/ledger/shifts';
+import { usualStart } from '@/ledger/suggestions';
 import { layOutDay, shiftOfSpan } from '@/ledger/timeline';
+import { totalsOf } from '@/ledger/totals';
 
 import { PersonGone } from '../people/PersonGone';
 import { DayGrid } from './DayGrid';
@@ -25,6 +29,7 @@ export default function TimelineScreen({ navigation, route }) {
   const book = useBook();
   const today = useToday();
   const person = usePerson(personId);
+  const name = useNames()[personId];
   const whyNoTime = useWhyNoTime(personId);
   const [{ day, typed }, setDay] = useState({ day: today, typed: today });
   if (!person) return <PersonGone />;
@@ -32,7 +37,8 @@ export default function TimelineScreen({ navigation, route }) {
   // A browser's date input passes through other dates while it is typed into.
   const refusalOf = (date) => attempt(() => checkLoggableDay(date, today)).refusal;
   const goTo = (date) => setDay({ day: refusalOf(date) ? day : date, typed: date });
-  const { blocks, untimed } = layOutDay(book, personId, day, SHORTEST_BLOCK_MINUTES);
+  const { entries, blocks, untimed } = layOutDay(book, personId, day, SHORTEST_BLOCK_MINUTES);
+  const { minutes, cents } = totalsOf(entries).all;
   const open = (entry) => navigation.navigate('Entry', { entryId: entry.id });
   const log = (span) =>
     navigation.navigate('Entry', { personId, date: day, shift: shiftOfSpan(span) });
@@ -45,7 +51,7 @@ export default function TimelineScreen({ navigation, route }) {
   return (
     <Page
       hasBack
-      title={person.name}
+      title={name}
       action={
         <Chip
           label={t('entry.today')}
@@ -71,6 +77,13 @@ export default function TimelineScreen({ navigation, route }) {
             onChange={goTo}
           />
         </Stepper>
+        <Text kind="label" testID="day-total" maxFontSizeMultiplier={1.5} style={shared.centred}>
+          {t(minutes > 0 ? 'timeline.dayTotal' : 'timeline.dayEmpty', {
+            weekday: format.dayAs('weekdayName', day),
+            length: format.length(minutes),
+            amount: format.money(cents),
+          })}
+        </Text>
         {untimed.length > 0 && (
           <ScrollView horizontal contentContainerStyle={styles.untimed}>
             {untimed.map((entry) => (
@@ -93,7 +106,7 @@ export default function TimelineScreen({ navigation, route }) {
         day={day}
         blocks={blocks}
         rateCents={person.rateCents}
-        usualStartMinute={usualStartMinute(book, personId)}
+        usualStartMinute={minuteOf(usualStart(book, personId, day))}
         lockedText={whyLocked()}
         onOpen={open}
         onSelect={log}

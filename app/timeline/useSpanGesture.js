@@ -15,9 +15,12 @@ import { hourFrom, STEP_MINUTES } from '@/ledger/timeline';
 import { feelStep } from '@/services/haptics';
 
 import { GRID_HEIGHT, GRID_MARGIN, POINTS_PER_MINUTE } from './scale';
+import { useGlide } from './useGlide';
 
 const HOLD_MS = 250;
-const EDGE = 48;
+// The grid scrolls on only at its very edge, so that a finger can rest on any hour in view.
+const EDGE = 8;
+const FULL_SPEED_DEPTH = 16;
 const POINTS_PER_MS = 0.5;
 
 function snapped(y) {
@@ -34,6 +37,8 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
   const moved = useSharedValue(0);
   const liveSpan = useSharedValue(null);
   const [span, setSpan] = useState(null);
+  const { isGliding, onScroll } = useGlide();
+  const stoppedGlide = useSharedValue(false);
 
   const { gesture, follow } = useMemo(() => {
     function showSpan(next) {
@@ -91,12 +96,17 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
       .withTestId('tap')
       .enabled(isEnabled)
       .maxDistance(10)
+      .onBegin(() => {
+        'worklet';
+        stoppedGlide.set(isGliding.get());
+      })
       .onEnd((event, isTap) => {
         'worklet';
-        if (isTap) scheduleOnRN(tapAt, event.y, event.absoluteX, event.absoluteY);
+        if (isTap && !stoppedGlide.get())
+          scheduleOnRN(tapAt, event.y, event.absoluteX, event.absoluteY);
       });
     return { gesture: Gesture.Race(mouse, hold, tap), follow };
-  }, [isEnabled, onSelect, origin, moved, liveSpan, scrollY]);
+  }, [isEnabled, onSelect, origin, moved, liveSpan, scrollY, isGliding, stoppedGlide]);
 
   const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
     if (liveSpan.get() === null) return;
@@ -106,7 +116,9 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
     // Only towards the edge that the finger is moving to, so that a hold near one stays still.
     if (depth * moved.get() <= 0) return;
     const step =
-      Math.max(-1, Math.min(1, depth / EDGE)) * POINTS_PER_MS * (timeSincePreviousFrame ?? 0);
+      Math.max(-1, Math.min(1, depth / FULL_SPEED_DEPTH)) *
+      POINTS_PER_MS *
+      (timeSincePreviousFrame ?? 0);
     const next = Math.max(
       0,
       Math.min(GRID_HEIGHT + 2 * GRID_MARGIN - viewHeight, scrollY.get() + step),
@@ -118,5 +130,5 @@ export function useSpanGesture({ scroller, viewHeight, isEnabled, onSelect }) {
   const isDragging = span !== null;
   useEffect(() => edgeScroll.setActive(isDragging), [edgeScroll, isDragging]);
 
-  return { gesture, liveSpan, span };
+  return { gesture, liveSpan, span, scrollY, onScroll };
 }

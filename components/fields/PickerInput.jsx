@@ -4,7 +4,7 @@ import { shared } from '@/constants/styles';
 import { useToday } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { EARLIEST_DAY } from '@/ledger/days';
-import { DEFAULT_START } from '@/ledger/habits';
+import { DEFAULT_START } from '@/ledger/suggestions';
 
 import { Text } from '../Text';
 import { Touchable } from '../taps/Touchable';

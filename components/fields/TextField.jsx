@@ -20,14 +20,18 @@ const Input = ({ label, style, ...props }) => (
   />
 );
 
-export function TextField({ label, error, style, ...props }) {
+export function TextField({ label, error, isSetAside, style, ...props }) {
   const [isFocused, setFocused] = useState(false);
   return (
     <Field label={label} error={error} isFocused={isFocused} style={style}>
       <Input
         label={label}
         aria-invalid={Boolean(error)}
-        style={[error && shared.invalid, props.multiline && styles.lines]}
+        style={[
+          error && shared.invalid,
+          props.multiline && styles.lines,
+          isSetAside && styles.aside,
+        ]}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...props}
@@ -80,6 +84,7 @@ export function SearchBox({ label, value, onChangeText, testID }) {
 }
 
 const styles = StyleSheet.create({
+  aside: { color: palette.faint, textDecorationLine: 'line-through' },
   lines: { minHeight: 64, maxHeight: 160, textAlignVertical: 'top' },
   search: { justifyContent: 'center' },
   searchInput: { paddingLeft: 42, paddingRight: 44 },

@@ -41,7 +41,7 @@ function Dialog({ title, hasChanged, figures, message, body, choices, cancelLabe
       {hasChanged && <Message testID="changed" text={t('review.changed')} />}
       {figures && <Figures rows={figures} />}
       {message && <Text testID="dialog-message">{message}</Text>}
-      {body}
+      {typeof body === 'function' ? body(onAnswer) : body}
       {!isShort && buttons}
     </Sheet>
   );

@@ -1,62 +1,48 @@
-// An entry in a review list. A tap opens it or, while selecting, ticks it.
+// An entry in a list. A tap opens it or, while selecting, ticks it.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { palette } from '@/constants/palette';
-import { PAGE_PADDING, shared } from '@/constants/styles';
-import { useLedger, usePerson } from '@/hooks/useStores';
+import { shared } from '@/constants/styles';
 import { useWords } from '@/hooks/useWords';
-import { flagsOf } from '@/ledger/flags';
 
 import { IconButton } from '../Button';
 import { EntryFacts } from '../EntryFacts';
 import { Touchable } from '../taps/Touchable';
 import { Tick } from './Tick';
 
-const Facts = memo(function Facts({ entry, showsName }) {
-  const person = usePerson(entry.personId);
-  const flags = useLedger(
-    useShallow(({ book, present, local }) =>
-      flagsOf(book, entry, present.today, local.unpaidBySync),
-    ),
-  );
-  return (
-    <EntryFacts
-      entry={entry}
-      name={showsName ? person?.name : undefined}
-      flags={flags}
-      noteLines={2}
-    />
-  );
-});
-
+/** Without `onToggle` it cannot be ticked. The other props are `EntryFacts`'s. */
 export const EntryRow = memo(function EntryRow({
-  entry,
-  showsName,
   isSelecting,
   isTicked,
-  canTick,
   onToggle,
   onOpen,
+  testID = 'entry-row',
+  style,
+  ...facts
 }) {
   const { t, format } = useWords();
-  const toggle = () => onToggle([entry]);
+  const { entry } = facts;
+  const toggle = onToggle && (() => onToggle([entry]));
   const open = () => onOpen(entry);
   const behaviour = isSelecting
-    ? { role: 'checkbox', 'aria-checked': isTicked, disabled: !canTick, onPress: toggle }
+    ? { role: 'checkbox', 'aria-checked': isTicked, disabled: !toggle, onPress: toggle }
     : { onPress: open };
   return (
-    <View style={[styles.card, { backgroundColor: palette[entry.status] }]}>
+    <View style={style}>
       <Touchable
-        testID="entry-row"
-        style={[styles.body, isSelecting && styles.selecting]}
+        testID={testID}
+        style={[styles.card, styles[entry.status], isSelecting && styles.selecting]}
         // Also while selecting: were it dropped during the hold, the release would count as a tap.
-        onLongPress={canTick ? toggle : undefined}
+        onLongPress={toggle}
         {...behaviour}
       >
-        {isSelecting && <Tick isTicked={isTicked} isLocked={!canTick} />}
-        <Facts entry={entry} showsName={showsName} />
+        <EntryFacts {...facts} noteLines={2} />
+        {isSelecting && (
+          <View style={styles.tick}>
+            <Tick isTicked={isTicked} isLocked={!toggle} />
+          </View>
+        )}
       </Touchable>
       {isSelecting && (
         <IconButton
@@ -65,6 +51,7 @@ export const EntryRow = memo(function EntryRow({
           icon="create-outline"
           size={20}
           color={palette.secondary}
+          style={styles.open}
           onPress={open}
         />
       )}
@@ -73,14 +60,10 @@ export const EntryRow = memo(function EntryRow({
 });
 
 const styles = StyleSheet.create({
-  card: {
-    ...shared.card,
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: 0,
-    marginHorizontal: PAGE_PADDING,
-    marginBottom: 12,
-  },
-  body: { ...shared.row, flex: 1, padding: 16 },
-  selecting: { paddingLeft: 10, paddingRight: 0 },
+  card: { ...shared.card, ...shared.lines },
+  paid: { backgroundColor: palette.paid },
+  unpaid: { backgroundColor: palette.unpaid },
+  selecting: { paddingLeft: 42, paddingRight: 44 },
+  tick: { position: 'absolute', left: 10, top: 0, bottom: 0, justifyContent: 'center' },
+  open: { position: 'absolute', right: 0, top: 0, height: '100%' },
 });

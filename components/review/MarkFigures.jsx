@@ -1,59 +1,113 @@
-// The figures that the user confirms before entries are marked paid or unpaid.
-import { useMemo } from 'react';
-import { View } from 'react-native';
+// The figures that the user confirms before entries are marked paid or unpaid, and what to check.
+import { StyleSheet, View } from 'react-native';
 
-import { shared } from '@/constants/styles';
-import { useBook, useLedger, useToday } from '@/hooks/useStores';
+import { palette } from '@/constants/palette';
+import { shared, TARGET_SIZE } from '@/constants/styles';
+import { useFlags } from '@/hooks/useFlags';
+import { useNames } from '@/hooks/useNames';
+import { useBook } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { countFlags } from '@/ledger/flags';
-import { byPerson, owedAfter, totalsOf } from '@/ledger/totals';
+import { byPerson, daysOf, owedAfter, totalsOf } from '@/ledger/totals';
 
 import { Figures } from '../Figures';
+import { Icon } from '../Icon';
 import { Message } from '../Message';
+import { MissedDays } from '../MissedDays';
+import { Touchable } from '../taps/Touchable';
+import { Hint, Text } from '../Text';
 import { TotalCard } from '../TotalCard';
 
-export function MarkFigures({ entries, status }) {
+const MOST_WARNINGS = 10;
+
+function Warnings({ entries, names, onOpen }) {
+  const { t, format } = useWords();
+  const warnings = useFlags().warningsFor(entries);
+  return (
+    <>
+      {warnings.slice(0, MOST_WARNINGS).map((warning, index) => {
+        const { id, personId } = warning.entry;
+        const text = [names?.[personId], format.warning(warning, { withDay: true })]
+          .filter(Boolean)
+          .join(' · ');
+        if (!onOpen)
+          return <Message key={index} kind="warning" testID="mark-warning" text={text} />;
+        return (
+          <Touchable
+            key={index}
+            testID="mark-warning"
+            style={styles.warning}
+            onPress={() => onOpen({ entryId: id })}
+          >
+            <Message kind="warning" text={text} />
+            <Icon name="chevron-forward" size={18} color={palette.secondary} />
+          </Touchable>
+        );
+      })}
+      {warnings.length > MOST_WARNINGS && (
+        <Hint>{t('review.moreWarnings', { count: warnings.length - MOST_WARNINGS })}</Hint>
+      )}
+    </>
+  );
+}
+
+/** `onOpen` gets params for the entry sheet. Drafts have nowhere to lead, and so go without it. */
+export function MarkFigures({ entries, status, onOpen }) {
   const { t, format } = useWords();
   const book = useBook();
-  const today = useToday();
-  const unpaidBySync = useLedger((state) => state.local.unpaidBySync);
-  const flags = useMemo(
-    () => countFlags(book, entries, today, unpaidBySync),
-    [book, entries, today, unpaidBySync],
-  );
+  const names = useNames();
 
   const { all } = totalsOf(entries);
+  const total = format.money(all.cents);
   const groups = byPerson(entries);
-  const people = book.people.filter(({ id }) => groups.has(id));
-  const days = [...new Set(entries.map((entry) => entry.date))].sort();
+  const ids = book.people.map(({ id }) => id).filter((id) => groups.has(id));
+  const isForSeveral = ids.length > 1;
+  const days = daysOf(entries);
   const owed = owedAfter(
     book,
     entries.map((entry) => ({ ...entry, status })),
   );
-  const subtotals = people.map(({ id, name }) => [
-    name,
+  const subtotals = ids.map((id) => [
+    names[id],
     format.money(totalsOf(groups.get(id)).all.cents),
     'subtotal',
   ]);
 
   return (
-    <View testID="mark-figures" style={shared.stack}>
+    <View testID="mark-figures" style={styles.figures}>
       <TotalCard
-        label={people.length === 1 ? people[0].name : t('review.people', { count: people.length })}
-        amount={format.money(all.cents)}
+        label={isForSeveral ? t('review.people', { count: ids.length }) : names[ids[0]]}
+        amount={total}
         detail={format.tally(all)}
         testID="confirm-total"
       />
+      {status === 'unpaid' && (
+        <Text testID="owed-again">{t('review.owedAgain', { amount: total })}</Text>
+      )}
+      <Warnings entries={entries} names={isForSeveral && names} onOpen={onOpen} />
       <Figures
         rows={[
-          ...(people.length > 1 ? subtotals : []),
+          ...(isForSeveral ? subtotals : []),
           [t('review.daysWorked', { count: days.length }), format.dayRange(days[0], days.at(-1))],
           [t(`review.owedAfter.${status}`), format.money(owed), 'owed-after'],
         ]}
       />
-      {flags.map(([flag, count]) => (
-        <Message key={flag} kind="warning" text={t(`flagCount.${flag}`, { count })} />
-      ))}
+      {status === 'paid' &&
+        onOpen &&
+        ids.map((id) => (
+          <MissedDays
+            key={id}
+            personId={id}
+            name={names[id]}
+            isNamed={isForSeveral}
+            testID="mark-catch-up"
+            onCatchUp={onOpen}
+          />
+        ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { gap: 8 },
+  warning: { ...shared.row, justifyContent: 'space-between', minHeight: TARGET_SIZE },
+});

@@ -1,7 +1,5 @@
 // The list of entries, by week, that Person detail and the Entries tab share.
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/constants/palette';
@@ -10,6 +8,7 @@ import { PAGE_PADDING, shared } from '@/constants/styles';
 import { Text } from '../Text';
 import { EntryRow } from './EntryRow';
 import { SelectionBar } from './SelectionBar';
+import { useRowFacts } from './useRowFacts';
 import { WeekHeader } from './WeekHeader';
 
 const keyOf = (row) => row.id;
@@ -20,40 +19,32 @@ const KEEP_OFFSET = { disabled: true };
 const FIRST_DRAW = { initialDrawBatchSize: 7 };
 
 /** `list` is from `useReviewRows`. `bar` is shown at the foot when not selecting. */
-export function ReviewList({ list, selection, header, emptyText, bar }) {
-  const navigation = useNavigation();
-  const open = useCallback(
-    (entry) => navigation.navigate('Entry', { entryId: entry.id }),
-    [navigation],
-  );
+export function ReviewList({ list, selection, header, emptyText, bar, contentStyle }) {
   const { isForOnePerson } = list;
+  const factsOf = useRowFacts({ showsNames: !isForOnePerson });
 
   function renderWeek(week) {
     const entries = selection.isOn ? selection.tickableIn(week) : [];
+    const count = entries.filter(selection.isTicked).length;
     return (
       <WeekHeader
         week={week}
         showsDays={isForOnePerson}
-        isTicked={entries.every(selection.isTicked)}
+        isTicked={count > 0 && (count === entries.length || 'mixed')}
         onToggle={entries.length > 0 ? () => selection.toggle(entries) : undefined}
       />
     );
   }
 
-  function renderEntry(entry) {
-    const canTick = selection.canTick(entry);
-    return (
-      <EntryRow
-        entry={entry}
-        showsName={!isForOnePerson}
-        isSelecting={selection.isOn}
-        isTicked={selection.isTicked(entry)}
-        canTick={canTick}
-        onToggle={selection.toggle}
-        onOpen={open}
-      />
-    );
-  }
+  const renderEntry = (entry) => (
+    <EntryRow
+      {...factsOf(entry)}
+      isSelecting={selection.isOn}
+      isTicked={selection.isTicked(entry)}
+      style={styles.row}
+      onToggle={selection.canTick(entry) ? selection.toggle : undefined}
+    />
+  );
 
   return (
     <>
@@ -67,6 +58,7 @@ export function ReviewList({ list, selection, header, emptyText, bar }) {
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={KEEP_OFFSET}
         overrideProps={FIRST_DRAW}
+        contentContainerStyle={contentStyle}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
@@ -82,6 +74,7 @@ export function ReviewList({ list, selection, header, emptyText, bar }) {
 }
 
 const styles = StyleSheet.create({
-  header: { ...shared.content, paddingBottom: 0 },
+  header: { ...shared.content, paddingBottom: 4 },
+  row: { marginHorizontal: PAGE_PADDING, marginBottom: 12 },
   empty: { ...shared.centred, padding: PAGE_PADDING * 2 },
 });

@@ -1,71 +1,72 @@
-// Heads a week's entries. For one person it shows the days worked, so that a gap stands out.
+// Heads a week's entries with what is outstanding in it. For one person it also shows the days
+// worked, so that a gap stands out.
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/constants/palette';
 import { PAGE_PADDING, shared, TARGET_SIZE } from '@/constants/styles';
 import { useWords } from '@/hooks/useWords';
 import { daysFrom } from '@/ledger/days';
+import { daysOf, totalsOf } from '@/ledger/totals';
 
-import { Text } from '../Text';
 import { Touchable } from '../taps/Touchable';
+import { Text } from '../Text';
 import { Tick } from './Tick';
 
-function DayDots({ days, worked }) {
-  const { format } = useWords();
-  return (
-    <View aria-hidden style={styles.dots}>
-      {days.map((day) => (
-        <Text
-          key={day}
-          kind="caption"
-          color={worked.has(day) ? palette.onColor : palette.faint}
-          style={[styles.dot, worked.has(day) && styles.worked]}
-        >
-          {format.dayAs('weekdayInitial', day)}
-        </Text>
-      ))}
-    </View>
-  );
-}
+const DAY_OFF = '·';
 
 /** With `onToggle`, it is a box that ticks the week. */
 export function WeekHeader({ week, showsDays, isTicked, onToggle }) {
   const { t, format } = useWords();
   const range = format.dayRange(week.from, week.to);
-  const days = daysFrom(week.from, 7);
-  const worked = new Set(week.entries.map((entry) => entry.date));
-  const names = days.filter((day) => worked.has(day)).map((day) => format.dayAs('weekday', day));
-  const label = showsDays ? t('review.weekWorked', { range, days: names.join(', ') }) : range;
+  const { unpaid } = totalsOf(week.entries);
+  const standing =
+    unpaid.count > 0
+      ? t('review.weekUnpaid', {
+          length: format.length(unpaid.minutes),
+          amount: format.money(unpaid.cents),
+        })
+      : t('review.settled');
+  const worked = showsDays ? daysOf(week.entries) : [];
+  const days = worked.map((day) => format.dayAs('weekday', day)).join(', ');
 
   const [Frame, behaviour] = onToggle
     ? [Touchable, { role: 'checkbox', 'aria-checked': isTicked, onPress: onToggle }]
     : [View, { role: 'heading', 'aria-level': 2, accessible: true }];
   return (
-    <Frame testID="week-header" aria-label={label} style={styles.header} {...behaviour}>
-      <View style={[shared.row, shared.shrink]}>
-        {onToggle && <Tick isTicked={isTicked} />}
-        <Text kind="label">{range}</Text>
+    <Frame
+      testID="week-header"
+      aria-label={t(showsDays ? 'review.weekWorked' : 'review.week', { range, standing, days })}
+      style={styles.header}
+      {...behaviour}
+    >
+      {onToggle && <Tick isTicked={isTicked} />}
+      <View style={shared.fill}>
+        <View style={shared.spread}>
+          <Text kind="label">{range}</Text>
+          {showsDays && (
+            <Text kind="tag" color={palette.secondary} style={styles.days}>
+              {daysFrom(week.from, 7)
+                .map((day) =>
+                  worked.includes(day) ? format.dayAs('weekdayInitial', day) : DAY_OFF,
+                )
+                .join(' ')}
+            </Text>
+          )}
+        </View>
+        <Text kind="caption" color={unpaid.count > 0 ? palette.unpaidText : palette.paidText}>
+          {standing}
+        </Text>
       </View>
-      {showsDays && <DayDots days={days} worked={worked} />}
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    ...shared.spread,
-    columnGap: 4,
-    alignContent: 'center',
+    ...shared.row,
     minHeight: TARGET_SIZE,
+    paddingVertical: 4,
     paddingHorizontal: PAGE_PADDING,
   },
-  dots: { flexDirection: 'row', gap: 1 },
-  dot: {
-    minWidth: 18,
-    paddingVertical: 1.5,
-    textAlign: 'center',
-    borderRadius: 10,
-    overflow: 'hidden',
-  },
-  worked: { backgroundColor: palette.notice },
+  days: { letterSpacing: 1 },
 });

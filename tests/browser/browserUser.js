@@ -47,6 +47,7 @@ export async function openApp(page, { records = [], local, now = NOW } = {}) {
     picked: (id, value) => user.holds(id, value),
     sees: (id, text = '') => expect(find(id, text)).toBeVisible(),
     reads: (id, text) => expect(find(id)).toHaveText(text),
+    isTicked: (id, text, state) => expect(find(id, text)).toHaveAttribute('aria-checked', state),
     counts: (id, count, text) =>
       expect(page.getByTestId(id).filter({ hasText: text })).toHaveCount(count),
     /** All the text and labels on show. */
@@ -60,6 +61,15 @@ export async function openApp(page, { records = [], local, now = NOW } = {}) {
       const [download] = await Promise.all([page.waitForEvent('download'), action()]);
       return readFile(await download.path(), 'utf8');
     },
+    async copied(action) {
+      await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+      await page.evaluate(() => navigator.clipboard.writeText(''));
+      await action();
+      const read = () => page.evaluate(() => navigator.clipboard.readText());
+      await expect.poll(read).not.toBe('');
+      return read();
+    },
+    sharedText: (action) => user.copied(action),
     async comeBackAt(moment) {
       await page.clock.setFixedTime(moment);
       await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -9,7 +9,9 @@ const records = [
   ana,
   ben,
   entry(ana, '2026-06-03', '13:00-16:00', PAID),
-  ...['08', '10', '15', '16'].map((day) => entry(ana, `2026-06-${day}`, '13:00-16:00')),
+  ...['02', '09'].map((day) => entry(ana, `2026-06-${day}`, '09:00-11:00')),
+  entry(ana, '2026-06-01', 60),
+  ...['08', '10', '16'].map((day) => entry(ana, `2026-06-${day}`, '13:00-16:00')),
 ];
 
 // A control's handle, with its text where there are several. Arrows and nudges are meant to repeat.
@@ -18,15 +20,23 @@ const FLOWS = {
     ['card-log-time'],
     ['entry-yesterday'],
     ['entry-today'],
+    ['other-shift'],
     ['entry-by-duration'],
+    ['entry-change-rate'],
+    ['entry-save-paid'],
+    ['cancel'],
     ['close'],
     ['cancel'],
     ['entry-save'],
     ['undo'],
     ['dismiss-notice'],
+    ['latest-entry'],
+    ['close'],
     ['card-log-time'],
+    ['entry-now'],
     ['entry-several'],
     ['day-2026-06-17'],
+    ['day-shift'],
     ['entry-save'],
     ['person-row'],
     ['entry-row', 'Jun 16'],
@@ -38,9 +48,15 @@ const FLOWS = {
     ['back'],
   ],
   paying: [
+    ['card-catch-up'],
+    ['entry-save'],
     ['card-mark-paid'],
     ['entry-row', 'Jun 16'],
     ['select-all'],
+    ['leave-out-week'],
+    ['select-all'],
+    ['copy-total'],
+    ['share-hours'],
     ['mark-paid'],
     ['cancel'],
     ['mark-paid'],
@@ -51,6 +67,8 @@ const FLOWS = {
     ['entry-save'],
     ['choice-2'],
     ['tab-entries'],
+    ['entries-log-time'],
+    ['close'],
     ['select-entries'],
     ['week-header', 'Jun 15'],
     ['stop-selecting'],
@@ -140,9 +158,9 @@ test('quick taps on a nudge, an arrow or different controls all count', async ({
   await user.picked('entry-end', '16:45');
   await user.tap('entry-several');
   await page.getByTestId('previous-week').dblclick();
-  const days = ['01', '02', '03'].map((day) => page.getByTestId(`day-2026-06-${day}`));
+  const days = ['02', '03', '04'].map((day) => page.getByTestId(`day-2026-06-${day}`));
   const boxes = await Promise.all(days.map((day) => day.boundingBox()));
   for (const { x, y, width, height } of boxes)
     await page.mouse.click(x + width / 2, y + height / 2);
-  await user.sees('entry-total', '3 days');
+  await user.sees('entry-working', '3 days');
 });

@@ -82,6 +82,18 @@ for (const [name, pointerOf] of Object.entries({ mouse: mouseOf, finger: fingerO
       await user.picked('entry-end', '14:00');
     });
 
+    test('a drag can rest on an hour near the edge', async ({ page }) => {
+      const user = await openTimeline(page);
+      const pointer = await pointerOf(page);
+      const view = page.getByTestId('timeline-scroll');
+      await view.evaluate((grid) => (grid.scrollTop = 16 + 16 * 60 + 20 - grid.clientHeight));
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await pointer.hold(await pointAt(page, 9));
+      await pointer.move(await pointAt(page, 16));
+      await page.waitForTimeout(500);
+      await user.sees('timeline-span', '9:00 AM–4:00 PM');
+    });
+
     test('a drag to the edge scrolls on, and ends at midnight', async ({ page }) => {
       const user = await openTimeline(page);
       const pointer = await pointerOf(page);
@@ -134,6 +146,37 @@ test.describe('a finger', () => {
     await user.picked('entry-end', '12:30');
     await page.getByTestId('close').click({ trial: true });
   });
+});
+
+test('a skipped hour is named with its date', async ({ page }) => {
+  const user = await openTimeline(page);
+  await user.pick('timeline-date', '2026-03-08');
+  await page.getByTestId('timeline-scroll').evaluate((view) => (view.scrollTop = 0));
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  const mouse = mouseOf(page);
+  await mouse.hold(await pointAt(page, 1));
+  await mouse.move(await pointAt(page, 2.5));
+  await user.sees('timeline-span', '2:30 AM did not exist in the shift of Sun, Mar 8');
+});
+
+test('three overlapping blocks keep their times, and a short one is drawn to its true length', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const shifts = ['09:00-12:00', '09:30-10:15', '10:00-11:30', '14:00-14:05'];
+  await openTimeline(
+    page,
+    shifts.map((when) => entry(ana, TODAY, when)),
+  );
+  const cutOff = (blocks) =>
+    blocks.filter(
+      (block) =>
+        block.querySelector('[dir]').getBoundingClientRect().bottom >
+        block.getBoundingClientRect().bottom,
+    ).length;
+  expect(await page.getByTestId('timeline-block').evaluateAll(cutOff)).toBe(0);
+  await expect(page.getByTestId('timeline-block').nth(1)).toHaveText('9:30 AM 10:15 AM');
+  await expect(page.getByTestId('block-shape').last()).toHaveAttribute('height', '4');
 });
 
 test('blocks sit side by side, and each can be opened', async ({ page }, testInfo) => {

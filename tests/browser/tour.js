@@ -11,6 +11,7 @@ function householdOf(first, second) {
     second,
     ...weekdays.map((day) => entry(first, day, '08:30-15:00', PAID)),
     entry(first, '2026-06-10', '13:00-16:00', PAID),
+    ...['2026-06-02', '2026-06-09'].map((day) => entry(second, day, 90, PAID)),
     entry(first, '2026-06-15', '08:30-15:15', { note: 'Library, then the park' }),
     entry(first, '2026-06-16', '08:30-15:00'),
     entry(first, '2026-06-16', '19:00-00:30', { rateCents: 2000 }),
@@ -59,8 +60,20 @@ export async function tour(page, records, look) {
   user = await openApp(page, { records, local: PRO });
   await stop('people', 'total-owed');
   await stop('quick-entry', 'entry-save', 'card-log-time');
-  await stop('several-days', 'entry-warning', 'entry-several', 'day-2026-06-14', 'day-2026-06-16');
-  await stop('duration', 'entry-hours', 'entry-several', 'entry-by-duration');
+  await stop('cash-at-the-door', 'confirm-total', 'entry-save-paid');
+  await stop(
+    'several-days',
+    'day-shift',
+    'cancel',
+    'entry-several',
+    'day-2026-06-17',
+    'day-2026-06-18',
+  );
+  await stop('one-of-several', 'entry-start', 'day-shift');
+  await user.tap('entry-several');
+  await user.pick('entry-end', '04:00');
+  await stop('slip', 'entry-fix');
+  await stop('duration', 'entry-hours', 'entry-fix', 'entry-by-duration', 'entry-change-rate');
   await stop('discard', 'confirm', 'close');
   await dismiss('cancel');
   await stop('logged', 'undo', 'entry-save');

@@ -159,6 +159,7 @@ export const acceptance = [
     async run(user) {
       await user.counts('person-row', 2, 'Read-only');
       await user.counts('person-row', 3);
+      await user.sees('read-only', 'only Ana');
       await user.reads('total-owed', '$150.00');
       await user.counts('card-log-time', 1);
       await user.counts('card-mark-paid', 1);
@@ -186,6 +187,9 @@ export const acceptance = [
       await user.counts('entry-save', 0);
       await user.counts('entry-delete', 0);
       await user.tap('mark-unpaid');
+      await user.reads('owed-again', '$75.00 will be owed again.');
+      await user.tap('confirm');
+      await user.counts('paid-lock', 0);
       await user.reads('unpaid-amount', '$75.00');
       await reopen(user);
       await user.tap('entry-row');

@@ -66,7 +66,7 @@ export const paying = [
       await user.sees('mark-figures', /Ana\$7,500\.00Zoë\$20\.00/);
       await user.tap('cancel');
       await user.type('search', 'nobody');
-      await user.sees('empty-list', 'No note or name matches “nobody”');
+      await user.sees('empty-list', 'Nothing matches “nobody”');
       await user.type('search', 'CAFE zoe');
       await user.reads('selected-total', '$20.00');
       await confirmPaid(user);
@@ -94,9 +94,9 @@ export const paying = [
     records: [ana, ...fortnight.slice(2), entry(ana, '2026-06-16', '13:00-16:00')],
     async run(user) {
       await user.tap('card-mark-paid');
-      await user.counts('entry-row', 2, /Overlaps another entry.*May be logged twice/);
+      await user.counts('entry-row', 2, 'Logged twice?');
       await user.tap('mark-paid');
-      await user.sees('mark-figures', '2 entries may be logged twice');
+      await user.counts('mark-warning', 1, 'Logged twice?');
       await user.tap('cancel');
       await user.tap('open-entry');
       await user.tap('entry-longer');
@@ -163,9 +163,14 @@ export const paying = [
     records: [ana, ...fortnight],
     async run(user, expect) {
       await user.tap('card-mark-paid');
+      let seen = await user.sharedText(() => user.tap('share-hours'));
+      seen += await user.copied(() => user.tap('copy-total'));
+      expect(seen).toMatch(/^Hours for Ana.*300\.00$/s);
+      expect(seen).not.toMatch(/paid/i);
       await confirmPaid(user);
       await user.comeBackAt(Date.parse('2026-10-28T18:00:00-04:00'));
       await user.restart();
+      seen += await user.everything();
       const stops = [
         ['person-row', 'entry-row'],
         ['entry-row', 'paid-lock'],
@@ -185,7 +190,6 @@ export const paying = [
         ['period-year', 'chart-text'],
         ['open-export', 'export-share'],
       ];
-      let seen = '';
       for (const [control, landmark] of stops) {
         await user.tap(control);
         await user.sees(landmark);

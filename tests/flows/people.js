@@ -31,6 +31,42 @@ export const people = [
     },
   },
   {
+    name: 'namesakes are told apart wherever one is chosen or named',
+    local: PRO,
+    records: [
+      ana,
+      person('Ana', { role: 'tutor' }),
+      person('Ana', { role: 'tutor', rateCents: 4000 }),
+      ...work,
+    ],
+    async run(user) {
+      await user.sees('latest-entry', 'Ana (Nanny)');
+      await user.tap('card-log-time');
+      await user.choose('Ana (Tutor, $25.00/h)');
+      await user.tap('entry-by-duration');
+      await user.type('entry-hours', '1');
+      await user.tap('entry-save');
+      await user.reads('notice', 'Logged 1 h for Ana (Tutor, $25.00/h): $25.00');
+    },
+  },
+  {
+    name: 'People says once why others are read-only, and names an archived first person',
+    records: [{ ...ana, archived: true }, ben, person('Cleo')],
+    async run(user) {
+      await user.counts('read-only', 1, 'only Ana, who was added first and is archived');
+      await user.counts('card-log-time', 0);
+    },
+  },
+  {
+    name: 'People ends with the five latest entries',
+    records: [ana, ...work, ...['01', '02', '03'].map((day) => entry(ana, `2026-06-${day}`, 60))],
+    async run(user) {
+      await user.counts('latest-entry', 5);
+      await user.counts('latest-entry', 0, /Mon, Jun 1\$/);
+      await user.counts('person-owed', 0);
+    },
+  },
+  {
     name: 'closing a changed form asks first',
     async run(user) {
       await user.tap('add-person');

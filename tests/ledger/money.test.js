@@ -50,9 +50,16 @@ test('a balance is the sum of rounded entries', () => {
 });
 
 test('the working keeps minutes as minutes', () => {
-  expect(formatsFor('en-US', 'USD').working(50, 10_000, amountFor(50, 10_000))).toBe(
-    '50 min × 100.00 = 83.33',
-  );
+  expect(
+    formatsFor('en-US', 'USD').working(entry(person('Ana', { rateCents: 10_000 }), TODAY, 50)),
+  ).toBe('50 min × 100.00 = 83.33');
+});
+
+test.each([
+  ['fa-IR', '۳ h ۱۰ min'],
+  ['ar-EG', '٣ h ١٠ min'],
+])('a length has one kind of digit in %s', (locale, text) => {
+  expect(formatsFor(locale, 'USD').length(190)).toBe(text);
 });
 
 test.each([
@@ -81,6 +88,7 @@ test.each(
     '$18/hr': 1800,
     '18 per hour': 1800,
     '25.': 2500,
+    '12½': 1250,
     '.5': 50,
     '２５．５': 2550,
     '٢٥٫٥': 2550,
@@ -102,6 +110,7 @@ test.each([
   ['1e3', 'rateNotNumber'],
   ['25 50', 'rateNotNumber'],
   ['20-25', 'rateNotNumber'],
+  ['2²', 'rateNotNumber'],
   ['50p', 'rateNotNumber'],
   ['1.2.3', 'rateNotNumber'],
   ['', 'rateMissing'],
@@ -136,3 +145,10 @@ test('names and notes are trimmed, and an emoji counts as one character', () => 
   expect(refusalOf(() => readName('a'.repeat(61)))).toBe('nameTooLong');
   expect(refusalOf(() => readNote('a'.repeat(501)))).toBe('noteTooLong');
 });
+
+test.each(['\u200b', '\u3164 \u2800', '\u200d\ufe0f', '\u0301', '\u{e0041}'])(
+  'the name %j has nothing to see',
+  (name) => {
+    expect(refusalOf(() => readName(name))).toBe('nameMissing');
+  },
+);

@@ -2,7 +2,7 @@
 import * as fc from 'fast-check';
 import { parse } from 'csv-parse/sync';
 
-import { entriesToExport, toCsv } from '@/ledger/csv';
+import { entriesToExport, exportName, toCsv } from '@/ledger/csv';
 import { addDays, periodAround } from '@/ledger/days';
 import { summarise } from '@/ledger/summary';
 
@@ -56,6 +56,14 @@ test('a range includes both its ends, for one person or all', () => {
   expect(refusalOf(() => entriesToExport(book, { from: '2020-01-01', to: '2020-12-31' }))).toBe(
     'rangeEmpty',
   );
+});
+
+test.each([
+  [undefined, 'hours-2026-01-01-to-2026-12-31.csv'],
+  ['Zoë (Tutor)', 'hours-Zoë-Tutor-2026-01-01-to-2026-12-31.csv'],
+  ['../..', 'hours-person-2026-01-01-to-2026-12-31.csv'],
+])('the file for %j is named %s', (name, fileName) => {
+  expect(exportName({ from: '2026-01-01', to: '2026-12-31' }, name)).toBe(fileName);
 });
 
 const awkwardText = fc.string({

@@ -126,6 +126,10 @@ test.each([
   ['0.33', '', 20],
   ['.25', '', 15],
   ['24', '', 1440],
+  ['45 min', '', 45],
+  ['1½', '', 90],
+  ['1.5', '30', 90],
+  ['1.', '30', 90],
 ])('hours %j and minutes %j are %i min', (hours, minutes, total) => {
   expect(readDuration(hours, minutes)).toBe(total);
 });
@@ -138,7 +142,8 @@ test.each([
   ['1:5', '', 'hoursUnclear'],
   ['1:75', '', 'hoursUnclear'],
   ['', '1.5', 'minutesNotWhole'],
-  ['1.5', '30', 'minutesTwice'],
+  ['2²', '', 'hoursNotNumber'],
+  ['', '3⁰', 'minutesNotWhole'],
 ])('hours %j and minutes %j are refused as %s', (hours, minutes, code) => {
   expect(refusalOf(() => readDuration(hours, minutes))).toBe(code);
 });

@@ -3,10 +3,11 @@ import './nativeMocks';
 
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, userEvent, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
-import { AccessibilityInfo, AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Platform, Share } from 'react-native';
 
 import { App } from '@/app/App';
 import { createBilling } from '@/services/billing';
@@ -18,7 +19,11 @@ import { createStores } from '@/store/createStores';
 import { diskWith, emptyDisk, launchStorage, storedPairs } from '../support/fakeAsyncStorage';
 import { NOW } from '../support/household';
 
-const PATIENCE = { timeout: 20_000, interval: 10, onTimeout: (error) => error };
+const PATIENCE = {
+  timeout: Number(process.env.PATIENCE_MS ?? 20_000),
+  interval: 10,
+  onTimeout: (error) => error,
+};
 const EVEN_HIDDEN = { includeHiddenElements: true };
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
@@ -143,6 +148,8 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
           typeof text === 'string' ? text : expect.stringMatching(text),
         ),
       ),
+    isTicked: async (id, text, state) =>
+      expect((await find(id, text)).props.accessibilityState.checked).toBe(state),
     counts: (id, count, text) => until(() => expect(inSight(id, text).length).toBe(count)),
     async everything() {
       const labels = view.root
@@ -158,6 +165,16 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
       shareAsync.mockClear();
       await action();
       return Buffer.from(await new File(shareAsync.mock.lastCall[0]).bytes()).toString('utf8');
+    },
+    async copied(action) {
+      setStringAsync.mockClear();
+      await action();
+      return setStringAsync.mock.lastCall[0];
+    },
+    async sharedText(action) {
+      const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+      await action();
+      return share.mock.lastCall[0].message;
     },
     async comeBackAt(moment) {
       now = moment;

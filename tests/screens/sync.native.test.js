@@ -5,11 +5,11 @@ import { act } from '@testing-library/react-native';
 import { listeners } from 'expo-network';
 import { Platform } from 'react-native';
 
-import { editEntry, logShifts } from '@/ledger/changes';
+import { logShifts } from '@/ledger/changes';
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 
 import { confirmPaid, pickTimes, saveEntry } from '../flows/steps';
-import { shiftFor } from '../support/ledgerFixtures';
+import { byId, shiftFor } from '../support/ledgerFixtures';
 import { createAccount, createFakeCloud } from '../support/fakeCloud';
 import { entry, NOW, person, TODAY } from '../support/household';
 import { openApp, settle } from './nativeUser';
@@ -112,7 +112,7 @@ test('an entry that changes during the confirmation is shown again first', async
   const { first, second, syncBoth } = await openPair(inMemory(), [ana, shift]);
   await first.tap('card-mark-paid');
   await first.tap('mark-paid');
-  await changeOn(second, editEntry(shift.id, shiftFor(ana.id)));
+  await changeOn(second, byId.editEntry(shift.id, shiftFor(ana.id)));
   await syncBoth();
   await first.reads('confirm-total', '$75.00');
   await first.tap('confirm');
@@ -127,7 +127,7 @@ test('a paid mark that loses to a later edit is reported, with no date of paymen
   const { first, second, syncBoth } = await openPair(inMemory(), [ana, shift]);
   await first.tap('card-mark-paid');
   await confirmPaid(first);
-  await changeOn(second, editEntry(shift.id, shiftFor(ana.id)));
+  await changeOn(second, byId.editEntry(shift.id, shiftFor(ana.id)));
   await syncBoth();
   await first.sees('entry-row', 'Was marked paid before a sync');
   await first.tap('back');

@@ -2,6 +2,7 @@ import './nativeMocks';
 
 import { act, fireEvent } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -17,7 +18,7 @@ async function openTimeline(worker = ana, ...entries) {
   await user.tap('person-row');
   await user.tap('open-timeline');
   fireEvent(await user.find('timeline-scroll'), 'layout', {
-    nativeEvent: { layout: { height: 600 } },
+    nativeEvent: { layout: { width: 390, height: 600 } },
   });
   return user;
 }
@@ -79,4 +80,28 @@ test('an archived person’s day takes no new time, and its blocks still open', 
   expect(getByGestureTestId('hold').config.enabled).toBe(false);
   await user.tap('timeline-block');
   await user.sees('entry-delete');
+});
+
+const scrolledTo = () => ScrollView.prototype.scrollTo.mock.lastCall[0].y;
+
+test('the morning after a night opens on its tail, without its amount, and follows a save', async () => {
+  const user = await openTimeline(ana, entry(ana, '2026-06-16', '22:00-06:00'));
+  await user.reads('timeline-block', 'From last night, until 6:00 AMUnpaid');
+  await user.reads('day-total', 'Wednesday · nothing logged');
+  expect(scrolledTo()).toBe(0);
+  await drag(15, 16.5);
+  await saveEntry(user);
+  await user.reads('day-total', 'Wednesday · 1 h 30 min · $37.50');
+  expect(scrolledTo()).toBe(14 * 60);
+});
+
+test('a touch that stops a fling opens nothing', async () => {
+  const user = await openTimeline();
+  const grid = await user.find('timeline-scroll');
+  [100, 130, 150].forEach((y) => fireEvent.scroll(grid, { nativeEvent: { contentOffset: { y } } }));
+  await gesture('tap', [{ y: 11.6 * 60 }]);
+  await user.counts('entry-save', 0);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 150)));
+  await gesture('tap', [{ y: 11.6 * 60 }]);
+  await user.sees('entry-save');
 });

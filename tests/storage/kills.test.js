@@ -3,6 +3,7 @@ import * as changes from '@/ledger/changes';
 
 import { copyDisk, diskWith, emptyDisk, storedPairs } from '../support/fakeAsyncStorage';
 import {
+  byId,
   ANA,
   createRandom,
   entryOf,
@@ -27,18 +28,18 @@ const held = (book, { id }) => book.records.get(id);
 
 const ACTIONS = {
   'add a person': change(() => changes.addPerson(PERSON)),
-  'edit a person': change(() => changes.editPerson(ANA.id, PERSON)),
-  'delete a person with 1,100 entries': change(() => changes.deletePerson(ANA.id)),
+  'edit a person': change(() => byId.editPerson(ANA.id, PERSON)),
+  'delete a person with 1,100 entries': change(() => byId.deletePerson(ANA.id)),
   'restore a person': change(() => changes.restorePerson(GONE.id)),
   'log a shift': change(() => changes.logShifts(shiftFor(ANA.id))),
   'log a shift with a long note': change(() =>
     changes.logShifts(shiftFor(ANA.id, '"'.repeat(500))),
   ),
-  'edit an entry': change(() => changes.editEntry(idOf(1), shiftFor(BEA.id))),
+  'edit an entry': change(() => byId.editEntry(idOf(1), shiftFor(BEA.id))),
   'reopen an entry': change((book) =>
     changes.reopenEntry(held(book, PAID), shiftFor(ANA.id), 'paid'),
   ),
-  'delete an entry': change(() => changes.deleteEntry(idOf(1))),
+  'delete an entry': change(() => byId.deleteEntry(idOf(1))),
   'mark 500 paid': change((book) => changes.markEntries(unpaid(book).slice(0, 500), 'paid')),
   'mark 501 paid': change((book) => changes.markEntries(unpaid(book).slice(0, 501), 'paid')),
   'mark unpaid': change((book) => changes.markEntries([held(book, PAID)], 'unpaid')),

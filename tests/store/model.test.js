@@ -4,7 +4,7 @@ import * as changes from '@/ledger/changes';
 import { addDays } from '@/ledger/days';
 import { Refusal } from '@/ledger/refusal';
 
-import { createRandom, launchLedger, sortedRecords } from '../support/ledgerFixtures';
+import { byId, createRandom, launchLedger, sortedRecords } from '../support/ledgerFixtures';
 import { emptyDisk } from '../support/fakeAsyncStorage';
 import { NOW, PRO, shiftOf, TODAY } from '../support/household';
 
@@ -20,7 +20,7 @@ function planners(random, book, lastSaved) {
   const fields = {
     personId: someone?.id,
     date,
-    dates: [date, addDays(date, -1)],
+    shifts: [date, addDays(date, -1)].map((day) => ({ date: day, shift })),
     shift,
     rateCents,
     note: '',
@@ -32,18 +32,17 @@ function planners(random, book, lastSaved) {
       (() => changes.addPerson({ name: 'A', role: 'other', rateCents, note: '' })),
     log: someone && log,
     logMore: someone && log,
-    edit: something && (() => changes.editEntry(something.id, fields)),
-    delete: something && (() => changes.deleteEntry(something.id)),
-    rate: someone && (() => changes.editPerson(someone.id, { ...someone, rateCents })),
+    edit: something && (() => byId.editEntry(something.id, fields)),
+    delete: something && (() => byId.deleteEntry(something.id)),
+    rate: someone && (() => byId.editPerson(someone.id, { ...someone, rateCents })),
     reprice: () =>
       changes.repriceEntries(
         some.filter(({ status }) => status === 'unpaid'),
         book.people,
       ),
     archive:
-      someone &&
-      (() => changes.editPerson(someone.id, { ...someone, archived: random.chance(0.2) })),
-    remove: someone && random.chance(0.05) && (() => changes.deletePerson(someone.id)),
+      someone && (() => byId.editPerson(someone.id, { ...someone, archived: random.chance(0.2) })),
+    remove: someone && random.chance(0.05) && (() => byId.deletePerson(someone.id)),
     mark: () => changes.markEntries(some, random.pick(['paid', 'unpaid'])),
     undo: lastSaved && (() => changes.undoChange(lastSaved)),
   }).filter(([, planner]) => planner);
@@ -65,7 +64,11 @@ function check(book, paidBefore) {
   expect(
     paidBefore.filter(({ id, amountCents }) => book.records.get(id).amountCents !== amountCents),
   ).toEqual([]);
-  const idsOf = ({ entries }) => entries.map(({ id }) => id).join();
+  const idsOf = ({ entries, entriesOf }) =>
+    [entries, ...Object.values(entriesOf)]
+      .flat()
+      .map(({ id }) => id)
+      .join();
   expect(idsOf(book)).toBe(idsOf(openBook(book.records)));
 }
 

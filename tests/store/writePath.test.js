@@ -1,7 +1,7 @@
 // The rules hold on the write path, whatever a screen offers.
 import * as changes from '@/ledger/changes';
 
-import { shiftFor } from '../support/ledgerFixtures';
+import { byId, shiftFor } from '../support/ledgerFixtures';
 import { entry, PAID, person, PRO, TODAY } from '../support/household';
 import { openLedger } from '../support/openLedger';
 
@@ -23,8 +23,8 @@ async function expectRefusal(plan, code, local) {
 }
 
 test.each([
-  ['editing a paid entry', () => changes.editEntry(paid.id, shiftFor(ana.id)), 'paidLocked'],
-  ['deleting a paid entry', () => changes.deleteEntry(paid.id), 'paidLocked'],
+  ['editing a paid entry', () => byId.editEntry(paid.id, shiftFor(ana.id)), 'paidLocked'],
+  ['deleting a paid entry', () => byId.deleteEntry(paid.id), 'paidLocked'],
   [
     'repricing a paid entry',
     (book) => changes.repriceEntries([book.records.get(paid.id)], []),
@@ -34,12 +34,17 @@ test.each([
   ['moving strays to them', () => changes.moveStrays(gone.id, retired.id), 'archived'],
   [
     'one late day among several',
-    () => changes.logShifts({ ...shiftFor(ana.id), dates: [TODAY, '2026-06-25'] }),
+    () => changes.logShifts(shiftFor(ana.id, '', { dates: [TODAY, '2026-06-25'] })),
     'dayTooLate',
   ],
   [
     'a rate over the limit',
-    () => changes.editPerson(ana.id, { ...NEW_PERSON, rateCents: 100_001 }),
+    () => byId.editPerson(ana.id, { ...NEW_PERSON, rateCents: 100_001 }),
+    'rateTooHigh',
+  ],
+  [
+    'a rate for one entry over the limit',
+    () => changes.logShifts({ ...shiftFor(ana.id), rateCents: 100_001 }),
     'rateTooHigh',
   ],
   [
@@ -55,17 +60,35 @@ test.each([
 ])('%s is refused', (name, plan, code) => expectRefusal(plan, code, PRO));
 
 test.each([
+  ['editing an entry', () => changes.editEntry({ ...owed }, shiftFor(ana.id))],
+  ['deleting an entry', () => changes.deleteEntry({ ...owed })],
+  ['reopening a paid entry', () => changes.reopenEntry({ ...paid }, shiftFor(ana.id), 'paid')],
+  ['deleting a reopened entry', () => changes.deleteReopenedEntry({ ...paid })],
+  ['editing a person', () => changes.editPerson({ ...ana }, NEW_PERSON)],
+  [
+    'deleting a person with an entry that was not counted',
+    (book) => changes.deletePerson(book.records.get(ana.id), book.entriesOf[ana.id].slice(1)),
+  ],
+  [
+    'repricing to a person',
+    (book) => changes.repriceEntries([book.records.get(owed.id)], [{ ...ana }]),
+  ],
+])('%s is refused when the user saw another version', (name, plan) =>
+  expectRefusal(plan, 'changed', PRO),
+);
+
+test.each([
   ['adding a person', () => changes.addPerson(NEW_PERSON), 'freeLimit'],
-  ['editing a later person', () => changes.editPerson(ben.id, NEW_PERSON), 'readOnly'],
-  ['deleting them', () => changes.deletePerson(ben.id), 'readOnly'],
+  ['editing a later person', () => byId.editPerson(ben.id, NEW_PERSON), 'readOnly'],
+  ['deleting them', () => byId.deletePerson(ben.id), 'readOnly'],
   ['logging for them', () => changes.logShifts(shiftFor(ben.id)), 'readOnly'],
   [
     'marking their entry',
     (book) => changes.markEntries([book.records.get(bens.id)], 'paid'),
     'readOnly',
   ],
-  ['moving an entry to them', () => changes.editEntry(owed.id, shiftFor(ben.id)), 'readOnly'],
-  ['moving an entry from them', () => changes.editEntry(bens.id, shiftFor(ana.id)), 'readOnly'],
+  ['moving an entry to them', () => byId.editEntry(owed.id, shiftFor(ben.id)), 'readOnly'],
+  ['moving an entry from them', () => byId.editEntry(bens.id, shiftFor(ana.id)), 'readOnly'],
 ])('without Pro, %s is refused', (name, plan, code) => expectRefusal(plan, code));
 
 test('an archived person fills the free place', async () => {
@@ -77,7 +100,7 @@ test('an archived person fills the free place', async () => {
 
 test('without Pro, Undo still brings back the person just deleted, with their entries', async () => {
   const { ledger, book } = await openLedger(records);
-  await ledger.change(changes.undoChange(await ledger.change(changes.deletePerson(ana.id))));
+  await ledger.change(changes.undoChange(await ledger.change(byId.deletePerson(ana.id))));
   expect(book().totals[ana.id].all).toMatchObject({ count: 2, cents: 7500 });
 });
 
@@ -92,7 +115,7 @@ test('of two people made in one instant, the lower id is the editable one', asyn
 test('Undo is a new change that leaves alone what has changed since', async () => {
   const { ledger, book } = await openLedger([ana]);
   const logged = await ledger.change(
-    changes.logShifts({ ...shiftFor(ana.id), dates: ['2026-06-01', '2026-06-02'] }),
+    changes.logShifts(shiftFor(ana.id, '', { dates: ['2026-06-01', '2026-06-02'] })),
   );
   const [first, second] = logged.after;
   await ledger.change(changes.markEntries([first], 'paid'));

@@ -1,5 +1,6 @@
 // Records for tests, and the moment at which the screen tests run.
 import { openBook } from '@/ledger/book';
+import { addDays } from '@/ledger/days';
 import { amountFor } from '@/ledger/money';
 import { attempt } from '@/ledger/refusal';
 import { clockSpan } from '@/ledger/shifts';
@@ -52,6 +53,14 @@ export function entry(worker, date, when, { rateCents = worker.rateCents, ...fie
     ...fields,
   });
 }
+
+/** Entries for `week`, a shift by weekday from 1 for Monday, in each of the weeks from `mondays`. */
+export const routine = (worker, mondays, week, fields) =>
+  mondays.flatMap((monday) =>
+    Object.entries(week).map(([weekday, when]) =>
+      entry(worker, addDays(monday, weekday - 1), when, fields),
+    ),
+  );
 
 export const PAID = { status: 'paid', paidMarkedAt: '2026-01-02T12:00:00.000Z' };
 

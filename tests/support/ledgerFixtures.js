@@ -1,4 +1,6 @@
 // Seeded randomness, records and a launched ledger, for the storage and sync tests and the sync bench.
+import { entriesFor } from '@/ledger/book';
+import { deleteEntry, deletePerson, editEntry, editPerson } from '@/ledger/changes';
 import { amountFor } from '@/ledger/money';
 import { isBug } from '@/services/failure';
 import { createJournal } from '@/services/storage/journal';
@@ -63,14 +65,24 @@ export const historyOf = (count, fields) => [
 export const stubOf = ({ id, updatedAt }) => ({ id, updatedAt, deleted: true });
 
 /** The fields of a one-hour shift, for `logShifts` and `editEntry`. */
-export const shiftFor = (personId, note = '') => ({
-  personId,
-  date: '2026-06-01',
-  dates: ['2026-06-01'],
-  shift: { startTime: null, endTime: null, minutes: 60 },
-  rateCents: 2500,
-  note,
-});
+export function shiftFor(personId, note = '', { minutes = 60, dates = ['2026-06-01'] } = {}) {
+  const shifts = dates.map((date) => ({
+    date,
+    shift: { startTime: null, endTime: null, minutes },
+  }));
+  return { personId, ...shifts[0], shifts, rateCents: 2500, note };
+}
+
+const onStored = (makePlan) => (id, fields) => (book, context) =>
+  makePlan(book.records.get(id) ?? { id }, fields ?? entriesFor(book, id))(book, context);
+
+/** Plans for the version of a record that is stored when they run. */
+export const byId = {
+  editEntry: onStored(editEntry),
+  deleteEntry: onStored(deleteEntry),
+  editPerson: onStored(editPerson),
+  deletePerson: onStored(deletePerson),
+};
 
 /** In place of the crash reporter, so that a bug fails its test. */
 export function rethrowBug(error) {
@@ -107,9 +119,9 @@ export function launchLedger(
   };
 }
 
-const byId = (a, b) => (a.id < b.id ? -1 : 1);
+const inIdOrder = (a, b) => (a.id < b.id ? -1 : 1);
 
-export const sortedRecords = (records) => [...records].sort(byId);
+export const sortedRecords = (records) => [...records].sort(inIdOrder);
 
 /** A copy of what a journal holds, which compares equal whatever order it was built in. */
 export const plainContents = ({ records, unsent, token, local }) => ({

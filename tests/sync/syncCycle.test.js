@@ -5,6 +5,7 @@ import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 import { createSyncCycle } from '@/store/syncCycle';
 
 import {
+  byId,
   ANA,
   createRandom,
   DAY_MS,
@@ -131,7 +132,7 @@ describe('over the in-memory store', () => {
   test('a change made during a push is saved at once and stays queued', async () => {
     const { push } = store;
     jest.spyOn(store, 'push').mockImplementationOnce(async (...args) => {
-      await app.ledger.change(changes.editEntry(entryOf(1).id, shiftFor(ANA.id, 'meanwhile')));
+      await app.ledger.change(byId.editEntry(entryOf(1).id, shiftFor(ANA.id, 'meanwhile')));
       return push(...args);
     });
     await app.run();
@@ -170,7 +171,7 @@ describe('over the in-memory store', () => {
     const other = await otherApp();
     await app.ledger.change(changes.markEntries(app.book().entries, 'paid'));
     await pass(1000);
-    await other.ledger.change(changes.editEntry(entryOf(1).id, shiftFor(ANA.id)));
+    await other.ledger.change(byId.editEntry(entryOf(1).id, shiftFor(ANA.id)));
     for (const device of [app, other, app]) await device.run();
     for (const device of [app, other]) {
       expect(device.book().entries[0].status).toBe('unpaid');
@@ -331,7 +332,7 @@ describe('over iCloud', () => {
   });
 
   test('the purge clears iCloud at 30 days, waiting for files that were evicted', async () => {
-    await app.ledger.change(changes.deleteEntry(entryOf(1).id)).then(app.run);
+    await app.ledger.change(byId.deleteEntry(entryOf(1).id)).then(app.run);
     cloud.exchange();
     phone.evict();
     await pass(31 * DAY_MS);

@@ -2,7 +2,7 @@
 import * as changes from '@/ledger/changes';
 import { kindOf } from '@/ledger/records';
 
-import { shiftFor } from '../../support/ledgerFixtures';
+import { byId, shiftFor } from '../../support/ledgerFixtures';
 
 /** A plan for `ledger.change`. The ledger may still refuse it. */
 export function randomPlan(random, book, lastChange) {
@@ -16,12 +16,12 @@ export function randomPlan(random, book, lastChange) {
   const canUndo = lastChange?.after.every((record) => kindOf(record) !== 'setting');
   const weighted = [
     [book.people.length < 3 && 1, () => changes.addPerson(fields)],
-    [person && 1, () => changes.editPerson(person.id, fields)],
-    [person && 1, () => changes.deletePerson(person.id)],
+    [person && 1, () => byId.editPerson(person.id, fields)],
+    [person && 1, () => byId.deletePerson(person.id)],
     [person && 4, () => changes.logShifts(shiftFor(person.id, note))],
-    [entry && 3, () => changes.editEntry(entry.id, shiftFor(entry.personId, note))],
+    [entry && 3, () => byId.editEntry(entry.id, shiftFor(entry.personId, note))],
     [entry && 3, () => changes.markEntries([entry], status)],
-    [entry && 3, () => changes.deleteEntry(entry.id)],
+    [entry && 3, () => byId.deleteEntry(entry.id)],
     [buried && 1, () => changes.restorePerson(buried.id)],
     [stray && 1, () => changes.discardStrays(stray.personId)],
     [stray && person && 1, () => changes.moveStrays(stray.personId, person.id)],
@@ -33,4 +33,4 @@ export function randomPlan(random, book, lastChange) {
 
 /** An edit that every phone makes to the same record, so that stamps often tie. */
 export const clashingPlan = (random, book) =>
-  changes.editPerson(book.people[0]?.id, { ...book.people[0], note: `note ${random.below(1e6)}` });
+  byId.editPerson(book.people[0]?.id, { ...book.people[0], note: `note ${random.below(1e6)}` });
