@@ -37,7 +37,9 @@ function Launch() {
   // The navigators mount while the records are still being read, which is time otherwise idle.
   return (
     <WordsContext value={words}>
-      <Navigation />
+      <CrashBoundary>
+        <Navigation />
+      </CrashBoundary>
     </WordsContext>
   );
 }
@@ -47,9 +49,7 @@ export const App = ({ stores }) => (
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        <CrashBoundary>
-          <Launch />
-        </CrashBoundary>
+        <Launch />
         <TapShield />
       </SafeAreaProvider>
     </I18nextProvider>

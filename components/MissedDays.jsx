@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '@/constants/styles';
+import { useDoubt } from '@/hooks/useBalances';
 import { useBook, useToday, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { missedDays } from '@/ledger/attendance';
@@ -13,7 +14,9 @@ import { Hint } from './Text';
 export function MissedDays({ personId, name, isNamed, testID, onCatchUp }) {
   const { t, format } = useWords();
   const dates = missedDays(useBook(), personId, useToday());
-  if (useWhyNoTime(personId) || dates.length === 0) return null;
+  // A day may only seem missed because its entry is still in iCloud.
+  const doubt = useDoubt();
+  if (useWhyNoTime(personId) || doubt === 'downloading' || dates.length === 0) return null;
   return (
     <View style={shared.spread}>
       <Hint testID="missed-days" style={styles.text}>

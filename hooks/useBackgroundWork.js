@@ -1,4 +1,4 @@
-// Everything that the app does unasked: keeps the time, checks Pro, and syncs.
+// Everything that the app does unasked: keeps the time, checks Pro and the records, and syncs.
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,6 +8,8 @@ import { watchNetwork } from '@/services/network';
 import { useStores } from './useStores';
 
 const CLOCK_BEAT_MS = 20_000;
+const SYNC_BEAT_MS = 120_000;
+const VERIFY_AFTER_MS = 1500;
 
 export function useBackgroundWork(isOpen) {
   const { ledger, pro, sync } = useStores();
@@ -20,8 +22,12 @@ export function useBackgroundWork(isOpen) {
       pro.refresh();
       sync.run();
     }
-    const stops = [sync.start(), watchNetwork((isOnline) => isOnline && catchUp())];
-    const beat = setInterval(ledger.advanceClock, CLOCK_BEAT_MS);
+    const stops = [sync.start(), watchNetwork(catchUp)];
+    const timers = [
+      setInterval(ledger.advanceClock, CLOCK_BEAT_MS),
+      setInterval(() => AppState.currentState !== 'background' && sync.run(), SYNC_BEAT_MS),
+    ];
+    const verifying = setTimeout(ledger.verify, VERIFY_AFTER_MS);
     const appState = AppState.addEventListener(
       'change',
       (state) => state === 'active' && catchUp(),
@@ -29,7 +35,8 @@ export function useBackgroundWork(isOpen) {
     catchUp();
     return () => {
       stops.forEach((stop) => stop());
-      clearInterval(beat);
+      timers.forEach((timer) => clearInterval(timer));
+      clearTimeout(verifying);
       appState.remove();
     };
   }, [isOpen, ledger, pro, sync]);

@@ -4,12 +4,14 @@ import { checkDay } from '@/ledger/days';
 import { attempt, Refusal } from '@/ledger/refusal';
 import { shareCsv } from '@/services/sharing';
 
+import { useIsWithheld } from './useBalances';
 import { useNames } from './useNames';
 import { useSheetForm } from './useSheetForm';
 import { useBook, useIsPro } from './useStores';
 
 export function useExportForm({ from, to }) {
   const book = useBook();
+  const isWithheld = useIsWithheld();
   const names = useNames();
   const isPro = useIsPro();
   const form = useSheetForm({
@@ -23,6 +25,7 @@ export function useExportForm({ from, to }) {
   const share = form.submit(async () => {
     const { values } = form;
     if (!isPro) throw new Refusal('needsPro');
+    if (isWithheld) throw new Refusal('downloading');
     const csv = toCsv(book.people, entriesToExport(book, values));
     const name = exportName(values, names[values.personId]);
     await shareCsv(name, csv);

@@ -5,11 +5,12 @@ import { useMemo } from 'react';
 import { entriesFor } from '@/ledger/book';
 import { addPerson, deletePerson, editPerson } from '@/ledger/changes';
 import { readRate } from '@/ledger/money';
-import { attempt } from '@/ledger/refusal';
+import { attempt, Refusal } from '@/ledger/refusal';
 import { readName, readNote } from '@/ledger/text';
 import { totalsOf } from '@/ledger/totals';
 
 import { useAsk } from './useAsk';
+import { useIsWithheld } from './useBalances';
 import { useNames } from './useNames';
 import { useSeenRecord } from './useSeenRecord';
 import { useSheetForm } from './useSheetForm';
@@ -30,6 +31,7 @@ export function usePersonForm(opened) {
   const { t, format } = useWords();
   const ask = useAsk();
   const book = useBook();
+  const isWithheld = useIsWithheld();
   const names = useNames();
   const { seen: person, check } = useSeenRecord(
     opened,
@@ -78,6 +80,8 @@ export function usePersonForm(opened) {
   );
 
   async function remove({ book: current, hasChanged }) {
+    // The question could not say what would go with them.
+    if (isWithheld) throw new Refusal('downloading');
     checkSeen(current);
     const entries = entriesFor(current, person.id);
     const { paid, unpaid } = totalsOf(entries);

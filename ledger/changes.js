@@ -1,11 +1,12 @@
 // Everything a user can do to the records. Each action makes a plan, which the write path runs
-// under its lock: `(book, { present, stamp, newId, deviceCurrency }) => the records as they will be`.
+// under its lock: `(book, context) => the records as they will be`.
+// The context is `{ present, stamp, newId, deviceCurrency, isWithheld }`.
 // A plan is given the records that the user saw, and refuses if they have changed since.
 import { entriesFor, entryIn, personIn } from './book';
 import { atRate, draftEntry } from './drafts';
 import { asRepair } from './guard';
 import { checkRate } from './money';
-import { kindOf } from './records';
+import { nextStamp } from './records';
 import { Refusal } from './refusal';
 import { readName, readNote } from './text';
 
@@ -18,11 +19,11 @@ function livingPerson(book, id) {
 const isUnchanged = (book, seen) => book.records.get(seen.id) === seen;
 
 /** What the user confirmed is exactly what is applied. */
-function checkUnchanged(book, seen) {
+export function checkUnchanged(book, seen) {
   if (!seen.every((record) => isUnchanged(book, record))) throw new Refusal('changed');
 }
 
-function checkSame(records, seen) {
+export function checkSame(records, seen) {
   if (records.length !== seen.length || records.some((record, index) => record !== seen[index])) {
     throw new Refusal('changed');
   }
@@ -40,7 +41,7 @@ function unpaidEntry(book, entry) {
 }
 
 const newRecord = ({ newId, stamp }) => ({ id: newId(), createdAt: stamp, deleted: false });
-const asDeleted = (record) => ({ ...record, deleted: true });
+export const asDeleted = (record) => ({ ...record, deleted: true });
 const marked = (status, stamp) => ({ status, paidMarkedAt: status === 'paid' ? stamp : null });
 
 const personFields = ({ name, role, rateCents, note }) => ({
@@ -63,12 +64,19 @@ export const editPerson = (person, fields) => (book) => {
 };
 
 /** `entries` are all of theirs, as the user was told of them. */
-export const deletePerson = (person, entries) => (book) => {
-  livingPerson(book, person.id);
-  checkUnchanged(book, [person]);
-  checkSame(entriesFor(book, person.id), entries);
-  return [person, ...entries].map(asDeleted);
-};
+export const deletePerson =
+  (person, entries) =>
+  (book, { stamp }) => {
+    livingPerson(book, person.id);
+    checkUnchanged(book, [person]);
+    checkSame(entriesFor(book, person.id), entries);
+    // One stamp, later than any that they had, tells afterwards which entries went with the person.
+    const latest = [...book.records.values()]
+      .filter(({ personId }) => personId === person.id)
+      .reduce((last, entry) => (entry.updatedAt > last.updatedAt ? entry : last), person);
+    const updatedAt = nextStamp(latest, Date.parse(stamp));
+    return [person, ...entries].map((record) => ({ ...asDeleted(record), updatedAt }));
+  };
 
 /** `shifts` are `{ date, shift }`. Without `rateCents` they take the person's current rate. */
 export const logShifts =
@@ -110,7 +118,8 @@ export const deleteReopenedEntry = (entry) => (book) => [
 
 export const markEntries =
   (entries, status) =>
-  (book, { stamp }) => {
+  (book, { stamp, isWithheld }) => {
+    if (isWithheld) throw new Refusal('downloading');
     checkUnchanged(book, entries);
     const mark = marked(status, stamp);
     return entries
@@ -127,20 +136,6 @@ export const repriceEntries = (entries, people) => (book) => {
 };
 
 export const chooseSetting = (id, value) => () => [{ id, value, chosen: true }];
-
-const straysOf = (book, personId) => book.strays.filter((entry) => entry.personId === personId);
-
-/** Gives the entries of a person deleted on another device to someone else, amounts unchanged. */
-export const moveStrays = (fromId, personId) => (book) =>
-  straysOf(book, fromId).map((entry) => ({ ...entry, personId }));
-
-export const discardStrays = (personId) => (book) => straysOf(book, personId).map(asDeleted);
-
-export const restorePerson = (id) => (book) => {
-  const person = book.records.get(id);
-  if (kindOf(person) !== 'person') throw new Refusal('personGone');
-  return [{ ...person, deleted: false }];
-};
 
 /** Reverses a saved change, and leaves alone any record that has changed since. */
 export const undoChange = ({ before, after }) =>

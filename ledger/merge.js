@@ -1,13 +1,12 @@
 // Which version of a record wins, and what a pull does to the records on this device.
 import { compare } from './book';
-import { isStub } from './purge';
+import { noticesAfterPull } from './conflicts';
+import { isStub, PURGE_DUE } from './purge';
 import { isWellFormed, kindOf } from './records';
-
-const hasStatus = (record, status) => record?.status === status && !record.deleted;
 
 // At the same instant a stub beats its tombstone, a deletion beats an edit, and paid beats unpaid.
 const rankOf = (record) =>
-  isStub(record) ? 3 : record.deleted ? 2 : Number(hasStatus(record, 'paid'));
+  isStub(record) ? 3 : record.deleted ? 2 : Number(record.status === 'paid');
 
 function compareFields(a, b) {
   const [field] = Object.keys(a)
@@ -40,33 +39,11 @@ function winnersOf(versions) {
   return winners;
 }
 
-/** The notice's ids after a pull, or undefined if they stay as they are. */
-function unpaidBySync({ records, unsent, local }, pulled, finalOf, wasSentFromHere) {
-  const listed = local.unpaidBySync ?? [];
-  const oncePaid = pulled
-    .filter(
-      (version) =>
-        hasStatus(records.get(version.id), 'paid') ||
-        (hasStatus(version, 'paid') && !wasSentFromHere(version)),
-    )
-    .map(({ id }) => id)
-    // A first download replays history, in which nothing was undone behind this user's back.
-    .filter((id) => local.lastSyncAt || unsent.has(id));
-  const ids = [...new Set([...listed, ...oncePaid])].filter((id) =>
-    hasStatus(finalOf(id), 'unpaid'),
-  );
-  const isSame = ids.length === listed.length && ids.every((id, index) => id === listed[index]);
-  return isSame ? undefined : ids;
-}
-
-/**
- * The commit that takes `incoming` values into `stored`, skipping any that is not a record.
- * `wasSentFromHere(version)` tells this device's own pushes when they come back.
- */
-export function mergePulled(stored, incoming, wasSentFromHere) {
+/** The commit that takes `incoming` values into `stored`, skipping any that is not a record. */
+export function mergePulled(stored, incoming, origin) {
   const pulled = incoming.filter(isWellFormed);
   const winners = winnersOf(pulled);
-  const commit = { records: [], queue: [], dequeue: [], local: {} };
+  const commit = { records: [], queue: [], dequeue: [] };
   winners.forEach((version, id) => {
     const current = stored.records.get(id);
     const outcome = current ? compareVersions(version, current) : 1;
@@ -81,13 +58,12 @@ export function mergePulled(stored, incoming, wasSentFromHere) {
   });
 
   const finalOf = (id) => winners.get(id) ?? stored.records.get(id);
-  const unpaid = unpaidBySync(stored, pulled, finalOf, wasSentFromHere);
-  if (unpaid) commit.local.unpaidBySync = unpaid;
+  commit.local = noticesAfterPull(stored, pulled, finalOf, origin);
   const outlivesPurge = (version) => version && !isStub(version) && isStub(finalOf(version.id));
   if (
     pulled.some((record) => outlivesPurge(record) || outlivesPurge(stored.records.get(record.id)))
   ) {
-    commit.local.cloudPurgeDue = true;
+    Object.assign(commit.local, PURGE_DUE);
   }
   return commit;
 }

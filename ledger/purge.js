@@ -4,6 +4,9 @@ import { isWellFormed, kindOf } from './records';
 
 const KEEP_MS = 30 * DAY_MS;
 
+/** The patch of `local` that starts a purge of the cloud from its first file. */
+export const PURGE_DUE = { cloudPurgeDue: true, purgeProgress: null };
+
 export const isStub = (record) => kindOf(record) === 'stub';
 
 /** Stubs for the tombstones in `records`, a Map by id, that are 30 days old at `now`. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { createBilling } from './billing';
 import { reportCrash } from './crashReports';
+import { isOnline } from './network';
 import { deviceRegion, deviceTimeZone } from './region';
 import { createDeviceJournal } from './storage';
 import { createDeviceSyncStore } from './sync';
@@ -10,6 +11,7 @@ import { createDeviceSyncStore } from './sync';
 export const deviceServices = () => ({
   createJournal: createDeviceJournal,
   syncStore: createDeviceSyncStore(),
+  isOnline,
   createBilling,
   clock: () => Date.now(),
   timeZone: deviceTimeZone,

@@ -1,8 +1,13 @@
 // Whether the device has a connection.
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
-/** Calls `onChange(isOnline)`. Returns a function that stops it. */
+import { ServiceFailure } from './failure';
+
+export const isOnline = () =>
+  getNetworkStateAsync().then(({ isConnected }) => isConnected, ServiceFailure.as('failed'));
+
+/** Calls `onChange` when that may have changed. Returns a function that stops it. */
 export function watchNetwork(onChange) {
-  const subscription = addNetworkStateListener(({ isConnected }) => onChange(isConnected));
+  const subscription = addNetworkStateListener(() => onChange());
   return () => subscription.remove();
 }

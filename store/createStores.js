@@ -24,7 +24,7 @@ export function createStores(services) {
     reportBug,
     ledger,
     pro: createPro({ ledger, createBilling, clock }),
-    sync: createSyncCycle({ ledger, syncStore, reportBug }),
+    sync: createSyncCycle({ ledger, syncStore, isOnline: services.isOnline, reportBug }),
     /** The message above the tab bar: `{ text, undo, key }`, or null. */
     notice: createStore(() => null),
   };

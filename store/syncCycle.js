@@ -12,7 +12,7 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 const isRefusal = (phase) => phase === 'unavailable' || phase === 'otherAccount';
 
 /** With a null `syncStore`, a run only purges old tombstones. */
-export function createSyncCycle({ ledger, syncStore, reportBug }) {
+export function createSyncCycle({ ledger, syncStore, isOnline, reportBug }) {
   const state = createStore(() => ({ phase: syncStore ? 'idle' : 'unsupported', progress: null }));
   const steps = createSyncSteps({ ledger, syncStore });
   const lock = new Mutex();
@@ -25,8 +25,8 @@ export function createSyncCycle({ ledger, syncStore, reportBug }) {
     if (!isRefusal(state.getState().phase)) state.setState({ phase });
   }
 
-  async function pullBatch(options) {
-    const batch = await steps.pullBatch(options);
+  async function pullBatch(listing, options) {
+    const batch = await steps.pullBatch(listing, options);
     const done = (state.getState().progress?.done ?? 0) + batch.read;
     state.setState({ progress: batch.left > 0 ? { done, total: done + batch.left } : null });
     // While a download is getting somewhere, the next look at it should come soon.
@@ -35,34 +35,46 @@ export function createSyncCycle({ ledger, syncStore, reportBug }) {
   }
 
   /** Resolves to whether every listed file is in. */
-  async function pull() {
+  async function pull(listing) {
     let batch;
-    do batch = await pullBatch();
+    do batch = await pullBatch(listing);
     while (batch.more);
+    return batch.left === 0;
+  }
+
+  /** Resolves to whether it is finished. It gives way to a waiting run, which carries it on. */
+  async function purge(listing) {
+    let batch;
+    do {
+      batch = await steps.purgeBatch(listing);
+      if (batch.more) retryMs = FIRST_RETRY_MS;
+    } while (batch.more && !nextRun);
     return batch.left === 0;
   }
 
   /** Resolves to whether nothing is left to do. */
   async function sync({ joinAccount }) {
-    showUnlessRefused('syncing');
+    const listing = {};
+    if (state.getState().phase !== 'offline') showUnlessRefused('syncing');
     await steps.purgeDevice();
     if (joinAccount) {
-      await pullBatch({ anew: true });
+      await pullBatch(listing, { anew: true });
       state.setState({ phase: 'syncing' });
     }
-    let isComplete = await pull();
-    if (await steps.push()) isComplete = await pull();
-    if (isComplete) {
-      await steps.noteSynced();
-      isComplete = (await steps.purgeCloud()) === 0;
+    let isComplete = await pull(listing);
+    // Also offline: iOS uploads the files once it can, even if the app is closed by then.
+    if (await steps.push(listing)) isComplete = await pull(listing);
+    if (!(await isOnline())) {
+      state.setState({ phase: 'offline' });
+      return false;
     }
+    if (isComplete) await steps.noteSynced();
     state.setState({ phase: 'idle' });
-    return isComplete && ledger.state.getState().unsentCount === 0;
+    return isComplete && (await purge(listing)) && ledger.state.getState().unsentCount === 0;
   }
 
   function showFailure(error) {
     reportBug(error);
-    state.setState({ progress: null });
     if (isRefusal(error?.code)) state.setState({ phase: error.code });
     else showUnlessRefused('failed');
     return false;

@@ -2,8 +2,9 @@
 // waiting for the cloud.
 import pTimeout from 'p-timeout';
 
+import { downloadAfter } from '@/ledger/download';
 import { mergePulled } from '@/ledger/merge';
-import { isStub, stubsDue } from '@/ledger/purge';
+import { isStub, PURGE_DUE, stubsDue } from '@/ledger/purge';
 import { SyncFailure } from '@/services/sync/failure';
 
 const CALL_MS = 15_000;
@@ -22,10 +23,15 @@ function trimmed(commit) {
   return parts.length > 0 ? Object.fromEntries(parts) : null;
 }
 
+/** The steps of one sync are given the same `run`, and so share the SyncStore's listing. */
 export function createSyncSteps({ ledger, syncStore }) {
-  const sentPaid = new Set();
-  // Files already rewritten for the purge under way. After a relaunch they are just checked again.
-  let purgedFiles;
+  // Both are forgotten at a relaunch, which at worst gives a notice too many.
+  const sent = new Set();
+  const pulledIn = new WeakSet();
+  const origin = {
+    wasSentFromHere: (version) => sent.has(versionKey(version)),
+    cameByPull: (record) => pulledIn.has(record),
+  };
 
   async function readStored(pick) {
     let picked;
@@ -33,69 +39,72 @@ export function createSyncSteps({ ledger, syncStore }) {
     return picked;
   }
 
-  const save = (plan) =>
-    ledger.transact((stored, now) => {
-      const commit = trimmed(plan(stored, now));
-      if (commit?.local?.cloudPurgeDue) purgedFiles = undefined;
-      return commit;
-    });
+  const save = (plan) => ledger.transact((stored, now) => trimmed(plan(stored, now)));
 
   const currentToken = () => readStored(({ token }) => new Set(token));
 
   const purgeDevice = () =>
     save(({ records }, now) => {
       const stubs = stubsDue(records, now);
-      return stubs.length > 0 ? { records: stubs, local: { cloudPurgeDue: true } } : {};
+      return stubs.length > 0 ? { records: stubs, local: PURGE_DUE } : {};
     });
 
   /**
    * Takes in one batch and resolves to `{ read, left, more }`, counted in files. With `anew` it
-   * joins whichever account is signed in, and queues everything for it in the same commit.
+   * joins whichever account is signed in. Then, and after a recovery, every file is read again and
+   * every record is queued, in the same commit.
    */
-  async function pullBatch({ anew = false } = {}) {
-    const since = anew ? new Set() : await currentToken();
-    const { records, token, resend, ...batch } = await timed(syncStore.pull(since));
-    await save((stored) => {
-      const commit = mergePulled(stored, records, (version) => sentPaid.has(versionKey(version)));
+  async function pullBatch(run, { anew = false } = {}) {
+    const [held, isRereadDue] = await readStored(({ token, local }) => [
+      new Set(token),
+      local.isRereadDue,
+    ]);
+    const fromStart = anew || isRereadDue;
+    const { records, token, resend, ...batch } = await timed(
+      syncStore.pull(anew ? new Set() : held, { run, fromStart }),
+    );
+    const { after } = await save((stored, now) => {
+      const commit = mergePulled(stored, records, origin);
+      const download = downloadAfter(stored, batch, { hasNews: commit.records.length > 0, now });
       return {
         ...commit,
-        queue: resend || anew ? [...stored.records.keys(), ...commit.queue] : commit.queue,
-        tokenAdd: missingFrom(stored.token, token),
-        tokenRemove: missingFrom(token, stored.token),
+        queue: resend || fromStart ? [...stored.records.keys(), ...commit.queue] : commit.queue,
+        tokenAdd: missingFrom(held, token),
+        tokenRemove: missingFrom(token, held),
+        local: { ...commit.local, ...download, ...(isRereadDue && { isRereadDue: false }) },
       };
     });
+    after.forEach((record) => pulledIn.add(record));
     return batch;
   }
 
   /** Resolves to whether there was anything to send. Records stay queued until a pull shows them. */
-  async function push() {
+  async function push(run) {
     const queued = await readStored(({ records, unsent }) =>
       [...unsent].map((id) => records.get(id)),
     );
     if (queued.length === 0) return false;
-    for (const record of queued) if (record.status === 'paid') sentPaid.add(versionKey(record));
-    await timed(syncStore.push(queued, await currentToken()));
+    queued.forEach((record) => sent.add(versionKey(record)));
+    await timed(syncStore.push(queued, await currentToken(), { run }));
     return true;
   }
 
-  /** Resolves to how many files could not be rewritten yet. */
-  async function purgeCloud() {
-    const stubs = await readStored(
-      ({ records, local }) => local.cloudPurgeDue && [...records.values()].filter(isStub),
+  /** Rewrites one batch of files, saves how far it got, and resolves to `{ left, more }`. */
+  async function purgeBatch(run) {
+    const { cloudPurgeDue, purgeProgress } = ledger.state.getState().local;
+    if (!cloudPurgeDue) return { left: 0, more: false };
+    const stubs = await readStored(({ records }) => [...records.values()].filter(isStub));
+    const { progress, ...batch } = await timed(
+      syncStore.purge(stubs, await currentToken(), { run, progress: purgeProgress }),
     );
-    if (!stubs) return 0;
-    const token = await currentToken();
-    let batch;
-    do {
-      batch = await timed(syncStore.purge(stubs, token, purgedFiles));
-      purgedFiles = batch.done;
-    } while (batch.more);
-    if (batch.left === 0) await save(() => ({ local: { cloudPurgeDue: false } }));
-    return batch.left;
+    await ledger.remember(
+      batch.left > 0 ? { purgeProgress: progress } : { cloudPurgeDue: false, purgeProgress: null },
+    );
+    return batch;
   }
 
   const noteSynced = () =>
     save((_, now) => ({ local: { lastSyncAt: new Date(now).toISOString() } }));
 
-  return { purgeDevice, pullBatch, push, purgeCloud, noteSynced };
+  return { purgeDevice, pullBatch, push, purgeBatch, noteSynced };
 }

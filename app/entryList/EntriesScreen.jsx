@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/Button';
+import { DownloadBanner } from '@/components/DownloadBanner';
 import { SearchBox } from '@/components/fields/TextField';
 import { Page } from '@/components/page/Page';
 import { PersonChips } from '@/components/PersonChips';
@@ -53,6 +54,7 @@ export default function EntriesScreen({ navigation }) {
         contentStyle={styles.content}
         header={
           <>
+            <DownloadBanner />
             <SearchBox
               label={t('entries.search')}
               testID="search"

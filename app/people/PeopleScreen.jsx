@@ -11,6 +11,7 @@ import { TotalCard } from '@/components/TotalCard';
 import { Welcome } from '@/components/Welcome';
 import { colorsOf, palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
+import { useBalanceFormat, useDoubt } from '@/hooks/useBalances';
 import { useBook, useIsPro } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { canAddPerson } from '@/ledger/access';
@@ -21,7 +22,9 @@ import { LatestEntries } from './LatestEntries';
 import { PersonCard } from './PersonCard';
 
 export function PeopleScreen({ navigation }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
+  const balance = useBalanceFormat();
+  const doubt = useDoubt();
   const book = useBook();
   const isPro = useIsPro();
   const [showsArchived, setShowsArchived] = useState(false);
@@ -84,11 +87,11 @@ export function PeopleScreen({ navigation }) {
           card(active[0])
         ) : (
           <TotalCard
-            label={t('people.totalOwed')}
-            amount={format.money(owedTo(book, book.people))}
+            label={t(doubt ? 'people.owedSoFar' : 'people.totalOwed')}
+            amount={balance.money(owedTo(book, book.people))}
             detail={
               owedToArchived > 0 &&
-              t('people.includesArchived', { amount: format.money(owedToArchived) })
+              t('people.includesArchived', { amount: balance.money(owedToArchived) })
             }
             testID="total-owed"
           />

@@ -7,6 +7,7 @@ import { MissedDays } from '@/components/MissedDays';
 import { Touchable } from '@/components/taps/Touchable';
 import { Hint, Text } from '@/components/Text';
 import { shared } from '@/constants/styles';
+import { useBalanceFormat, useDoubt, useIsWithheld } from '@/hooks/useBalances';
 import { useNames } from '@/hooks/useNames';
 import { useBook, useCanChange, useToday, useWhyNoTime } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
@@ -30,9 +31,11 @@ export function PersonCard({ person, isOnly, color }) {
   const canChange = useCanChange(personId);
   const takesTime = !useWhyNoTime(personId);
   const { unpaid } = book.totals[personId];
-  const canPay = canChange && unpaid.count > 0;
-  const owed = format.money(unpaid.cents);
-  const hours = t('people.unpaidHours', { length: format.length(unpaid.minutes) });
+  const balance = useBalanceFormat();
+  const doubt = useDoubt();
+  const canPay = !useIsWithheld() && canChange && unpaid.count > 0;
+  const owed = balance.money(unpaid.cents);
+  const hours = t('people.unpaidHours', { length: balance.length(unpaid.minutes) });
   const about = [
     t(`role.${person.role}`),
     format.rate(person.rateCents),
@@ -66,7 +69,9 @@ export function PersonCard({ person, isOnly, color }) {
               {owed}
             </Text>
             <Text kind="small">
-              {t('people.owedFor', { length: format.length(unpaid.minutes) })}
+              {t(doubt ? 'people.owedForSoFar' : 'people.owedFor', {
+                length: balance.length(unpaid.minutes),
+              })}
             </Text>
           </View>
         ) : (

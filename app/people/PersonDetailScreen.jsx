@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DownloadBanner } from '@/components/DownloadBanner';
 import { ActionBar, Page } from '@/components/page/Page';
 import { ReadOnlyBanner } from '@/components/ReadOnlyBanner';
 import { ReviewList } from '@/components/review/ReviewList';
@@ -12,6 +13,7 @@ import { Hint, Text } from '@/components/Text';
 import { TotalCard } from '@/components/TotalCard';
 import { colorsOf, palette } from '@/constants/palette';
 import { shared, TARGET_SIZE } from '@/constants/styles';
+import { useBalanceFormat } from '@/hooks/useBalances';
 import { useNames } from '@/hooks/useNames';
 import { useReviewRows } from '@/hooks/useReviewRows';
 import { useSelection } from '@/hooks/useSelection';
@@ -49,12 +51,13 @@ const Stat = ({ label, value, testID }) => (
 
 function Stats({ person, color, totals: { paid, all } }) {
   const { t, format } = useWords();
+  const balance = useBalanceFormat();
   return (
     <View style={[styles.stats, { backgroundColor: color }]}>
-      <Stat label={t('status.paid')} value={format.money(paid.cents)} testID="paid-amount" />
+      <Stat label={t('status.paid')} value={balance.money(paid.cents)} testID="paid-amount" />
       <Stat
         label={t('person.totalHours')}
-        value={format.length(all.minutes)}
+        value={balance.length(all.minutes)}
         testID="total-hours"
       />
       <Stat label={t('person.rate')} value={format.rate(person.rateCents)} />
@@ -64,7 +67,8 @@ function Stats({ person, color, totals: { paid, all } }) {
 
 export default function PersonDetailScreen({ navigation, route }) {
   const { personId, isPayday } = route.params;
-  const { t, format } = useWords();
+  const { t } = useWords();
+  const balance = useBalanceFormat();
   const person = usePerson(personId);
   const name = useNames()[personId];
   const book = useBook();
@@ -107,13 +111,14 @@ export default function PersonDetailScreen({ navigation, route }) {
             <TotalCard
               isSlim={isTight}
               label={t(isTight ? 'person.owedShort' : 'person.owed', { name })}
-              amount={format.money(totals.unpaid.cents)}
-              detail={t('people.unpaidHours', { length: format.length(totals.unpaid.minutes) })}
+              amount={balance.money(totals.unpaid.cents)}
+              detail={t('people.unpaidHours', { length: balance.length(totals.unpaid.minutes) })}
               testID="unpaid-amount"
             />
             {!isTight && (
               <Stats person={person} color={colorsOf(book.people)[personId]} totals={totals} />
             )}
+            <DownloadBanner />
             {!canChange && <ReadOnlyBanner />}
             {!isTight && person.archived && <Hint>{t('refusal.archived')}</Hint>}
             {!isTight && person.note !== '' && <Note text={person.note} />}

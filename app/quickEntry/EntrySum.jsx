@@ -5,6 +5,7 @@ import { Hint, Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDoubt } from '@/hooks/useBalances';
 import { useWords } from '@/hooks/useWords';
 import { daysOf, owedAfter, totalsOf } from '@/ledger/totals';
 
@@ -21,6 +22,7 @@ function sumOf(drafts, { t, format }) {
 export function EntrySum({ form }) {
   const words = useWords();
   const { t, format, explain } = words;
+  const doubt = useDoubt();
   const { book, drafts, refusals, original } = form;
   const sum = sumOf(drafts, words);
   useAnnouncement(sum);
@@ -41,7 +43,7 @@ export function EntrySum({ form }) {
       <Text kind="amount" testID="entry-working" style={shared.centred}>
         {sum}
       </Text>
-      {original?.status !== 'paid' && (
+      {original?.status !== 'paid' && !doubt && (
         <Text kind="small" testID="entry-balance" style={shared.centred}>
           {t('entry.owedAfter', { amount: format.money(owedAfter(book, drafts)) })}
         </Text>

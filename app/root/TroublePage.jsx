@@ -6,7 +6,7 @@ import { Heading, Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 
-export const TroublePage = ({ title, message, action, onAction }) => (
+export const TroublePage = ({ title, message, action, onAction, children }) => (
   <ScrollView
     role="main"
     testID="trouble"
@@ -18,6 +18,7 @@ export const TroublePage = ({ title, message, action, onAction }) => (
       {message}
     </Text>
     {onAction && <Button label={action} testID="retry" onPress={onAction} />}
+    {children}
   </ScrollView>
 );
 

@@ -12,13 +12,17 @@ export function SyncSection() {
   const { sync } = useStores();
   const { phase, progress } = useSyncState();
   const count = useLedger((state) => state.unsentCount);
-  const lastSyncAt = useLedger((state) => state.local.lastSyncAt);
+  const { lastSyncAt, download, skippedFiles } = useLedger((state) => state.local);
   const zone = useLedger((state) => state.present.zone);
   const last = lastSyncAt && presentAt(Date.parse(lastSyncAt), zone);
 
+  const skipped = Object.entries(skippedFiles ?? {}).filter(([, files]) => files > 0);
+
   function status() {
+    if (phase !== 'idle' && phase !== 'syncing') return t(`sync.phase.${phase}`);
     if (progress) return t('sync.progress', progress);
-    return phase === 'idle' && (count > 0 || !last) ? t('sync.phase.on') : t(`sync.phase.${phase}`);
+    const isDone = count === 0 && last && !download && skipped.length === 0;
+    return t(`sync.phase.${phase === 'idle' && !isDone ? 'on' : phase}`);
   }
 
   return (
@@ -33,6 +37,11 @@ export function SyncSection() {
               ? t('sync.last', { day: format.day(last.today), time: format.time(last.time) })
               : t('sync.never')}
           </Hint>
+          {skipped.map(([kind, files]) => (
+            <Hint key={kind} testID="sync-skipped">
+              {t(`sync.skipped.${kind}`, { count: files })}
+            </Hint>
+          ))}
           {count > 0 && <Hint testID="sync-waiting">{t('sync.waiting', { count })}</Hint>}
           <Button pill kind="option" label={t('sync.now')} testID="sync-now" onPress={sync.run} />
         </>

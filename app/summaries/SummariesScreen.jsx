@@ -4,12 +4,14 @@ import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/Chip';
+import { DownloadBanner } from '@/components/DownloadBanner';
 import { Page } from '@/components/page/Page';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { colorsOf, palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsWithheld } from '@/hooks/useBalances';
 import { useNames } from '@/hooks/useNames';
 import { useBook, useIsPro, useToday, useWeekStart } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
@@ -77,6 +79,7 @@ export default function SummariesScreen({ navigation }) {
   const { t } = useWords();
   const isPro = useIsPro();
   const today = useToday();
+  const isWithheld = useIsWithheld();
   const [unit, setUnit] = useState('month');
   const [day, setDay] = useState(null);
   const period = periodAround(day ?? today, unit, useWeekStart());
@@ -99,7 +102,10 @@ export default function SummariesScreen({ navigation }) {
     >
       <ScrollView contentContainerStyle={shared.content}>
         {isPro ? (
-          <Summary unit={unit} {...period} onUnit={setUnit} onDay={setDay} />
+          <>
+            <DownloadBanner />
+            {!isWithheld && <Summary unit={unit} {...period} onUnit={setUnit} onDay={setDay} />}
+          </>
         ) : (
           <LockedSummaries />
         )}

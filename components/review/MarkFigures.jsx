@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/constants/palette';
 import { shared, TARGET_SIZE } from '@/constants/styles';
+import { useBalanceFormat, useDoubt } from '@/hooks/useBalances';
 import { useFlags } from '@/hooks/useFlags';
 import { useNames } from '@/hooks/useNames';
 import { useBook } from '@/hooks/useStores';
@@ -55,6 +56,8 @@ export function MarkFigures({ entries, status, onOpen }) {
   const { t, format } = useWords();
   const book = useBook();
   const names = useNames();
+  const balance = useBalanceFormat();
+  const doubt = useDoubt();
 
   const { all } = totalsOf(entries);
   const total = format.money(all.cents);
@@ -83,12 +86,13 @@ export function MarkFigures({ entries, status, onOpen }) {
       {status === 'unpaid' && (
         <Text testID="owed-again">{t('review.owedAgain', { amount: total })}</Text>
       )}
+      {doubt && <Message kind="warning" testID="mark-doubt" text={t('sync.markDoubt')} />}
       <Warnings entries={entries} names={isForSeveral && names} onOpen={onOpen} />
       <Figures
         rows={[
           ...(isForSeveral ? subtotals : []),
           [t('review.daysWorked', { count: days.length }), format.dayRange(days[0], days.at(-1))],
-          [t(`review.owedAfter.${status}`), format.money(owed), 'owed-after'],
+          [t(`review.owedAfter.${status}`), balance.money(owed), 'owed-after'],
         ]}
       />
       {status === 'paid' &&

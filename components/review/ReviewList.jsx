@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/constants/palette';
 import { PAGE_PADDING, shared } from '@/constants/styles';
+import { useIsWithheld } from '@/hooks/useBalances';
 
 import { Text } from '../Text';
 import { EntryRow } from './EntryRow';
@@ -21,6 +22,7 @@ const FIRST_DRAW = { initialDrawBatchSize: 7 };
 /** `list` is from `useReviewRows`. `bar` is shown at the foot when not selecting. */
 export function ReviewList({ list, selection, header, emptyText, bar, contentStyle }) {
   const { isForOnePerson } = list;
+  const isWithheld = useIsWithheld();
   const factsOf = useRowFacts({ showsNames: !isForOnePerson });
 
   function renderWeek(week) {
@@ -29,6 +31,7 @@ export function ReviewList({ list, selection, header, emptyText, bar, contentSty
     return (
       <WeekHeader
         week={week}
+        isWithheld={isWithheld}
         showsDays={isForOnePerson}
         isTicked={count > 0 && (count === entries.length || 'mixed')}
         onToggle={entries.length > 0 ? () => selection.toggle(entries) : undefined}

@@ -6,9 +6,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { shared } from '@/constants/styles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useBalanceFormat, useIsWithheld } from '@/hooks/useBalances';
 import { useMarking } from '@/hooks/useMarking';
 import { useSharing } from '@/hooks/useSharing';
-import { useBook, useToday, useWeekStart } from '@/hooks/useStores';
+import { useBook, useStores, useToday, useWeekStart } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { isAtOtherRate } from '@/ledger/flags';
 import { currentParts } from '@/ledger/review';
@@ -40,12 +41,16 @@ export function SelectionBar({ selection }) {
   useBackButton(selection.stop, useIsFocused());
   // The search box's keyboard would cover this bar.
   useEffect(() => Keyboard.dismiss(), []);
+  // What is about to be paid should be as another device last left it.
+  const { sync } = useStores();
+  useEffect(() => void sync.run(), [sync]);
+  const isWithheld = useIsWithheld();
 
   // Beside unpaid entries, paid ones stay out of the total: it is the amount to pay.
   const { paid, unpaid } = totalsOf(ticked);
   const isMixed = paid.count > 0 && unpaid.count > 0;
   const [status, tally] = paid.count > 0 && !isMixed ? ['unpaid', paid] : ['paid', unpaid];
-  const total = format.money(tally.cents);
+  const total = useBalanceFormat().money(tally.cents);
   useAnnouncement(`${total}, ${format.tally(tally)}`);
 
   const markSome = (as, { count, cents }) =>
@@ -78,7 +83,7 @@ export function SelectionBar({ selection }) {
       caption={t(`review.${name}Short`)}
       {...{ testID, icon }}
       size={20}
-      disabled={unpaid.count === 0}
+      disabled={isWithheld || unpaid.count === 0}
       onPress={sharing[name]}
     />
   );
@@ -115,7 +120,7 @@ export function SelectionBar({ selection }) {
           kind={status === 'paid' ? 'pay' : 'plain'}
           label={isMixed ? markSome(status, tally) : t(`review.mark.${status}`)}
           testID={`mark-${status}`}
-          disabled={tally.count === 0}
+          disabled={isWithheld || tally.count === 0}
           style={shared.fill}
           onPress={() => mark(status)}
         />

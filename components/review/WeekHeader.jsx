@@ -15,17 +15,18 @@ import { Tick } from './Tick';
 const DAY_OFF = '·';
 
 /** With `onToggle`, it is a box that ticks the week. */
-export function WeekHeader({ week, showsDays, isTicked, onToggle }) {
+export function WeekHeader({ week, showsDays, isWithheld, isTicked, onToggle }) {
   const { t, format } = useWords();
   const range = format.dayRange(week.from, week.to);
   const { unpaid } = totalsOf(week.entries);
-  const standing =
+  const outstanding =
     unpaid.count > 0
       ? t('review.weekUnpaid', {
           length: format.length(unpaid.minutes),
           amount: format.money(unpaid.cents),
         })
       : t('review.settled');
+  const standing = isWithheld ? t('sync.withheld') : outstanding;
   const worked = showsDays ? daysOf(week.entries) : [];
   const days = worked.map((day) => format.dayAs('weekday', day)).join(', ');
 

@@ -19,9 +19,9 @@ export function createJournal({
   marker,
   defer = (task) => setTimeout(task, SNAPSHOT_DELAY_MS),
 }) {
-  const read = createReader({ keyValue, marker });
+  const reader = createReader({ keyValue, marker });
   const lock = new Mutex();
-  let contents, backlog, writer, lastNumber, liveKeys;
+  let contents, backlog, writer, lastNumber, liveKeys, lastSnapshot;
   let isMarked = false;
   let isSnapshotting = false;
 
@@ -53,7 +53,8 @@ export function createJournal({
     isSnapshotting = true;
     defer(async () => {
       // A failed snapshot loses nothing: the commits stay, and the next launch tries again.
-      await writeSnapshot().catch(() => {});
+      lastSnapshot = writeSnapshot().catch(() => {});
+      await lastSnapshot;
       isSnapshotting = false;
       tidy();
     });
@@ -63,7 +64,7 @@ export function createJournal({
   const open = () =>
     lock.runExclusive(async () => {
       if (contents) return contents;
-      const found = await read();
+      const found = await reader.read();
       ({ contents, backlog, lastNumber, needed: liveKeys } = found);
       writer = createWriter(keyValue, found.litter);
       tidy();
@@ -86,5 +87,28 @@ export function createJournal({
       tidy();
     });
 
-  return { open, commit };
+  /**
+   * Opens what can be read of a damaged journal, with the change that `mend(contents)` gives. It is
+   * saved as one snapshot, and the damaged values stay where they are.
+   */
+  async function recover(mend) {
+    await lastSnapshot;
+    return lock.runExclusive(async () => {
+      const found = await reader.salvage();
+      applySlice(found.contents, mend(found.contents));
+      applySlice(found.contents, { local: { damagedKeys: found.damaged } });
+      const number = found.lastNumber + 1;
+      writer = createWriter(keyValue, found.unfinished);
+      liveKeys = await writer.write(
+        headKey('snapshot', number),
+        sliceChange(asChange(found.contents)),
+      );
+      [contents, backlog, lastNumber] = [found.contents, createBacklog(), number];
+      await writer.remove(found.sound);
+      tidy();
+      return contents;
+    });
+  }
+
+  return { open, commit, recover };
 }

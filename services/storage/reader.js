@@ -2,6 +2,7 @@
 import { applySlice, createBacklog, emptyContents } from './contents';
 import { StorageFailure } from './failure';
 import { isSnapshot, partKeys, surveyKeys } from './keys';
+import { salvage } from './salvage';
 import { decodeSlice } from './slices';
 
 function replay(heads, values) {
@@ -20,29 +21,46 @@ function replay(heads, values) {
   return { contents, backlog };
 }
 
-/** Gives a function that reads the journal. Calling it again is Retry. */
+/** `read` reads the journal, and calling it again is Retry. `salvage` reads what is left of it. */
 export function createReader({ keyValue, marker }) {
   let firstListed;
 
-  return async function read() {
+  async function list() {
     const listed = await keyValue.getAllKeys().catch(StorageFailure.as('unreadable'));
     firstListed ??= listed;
+    return listed;
+  }
+
+  async function read() {
+    const listed = await list();
     // iOS forgets a key that it failed to read until the next launch, so a retry could otherwise
     // succeed without the latest commits.
     const present = new Set(listed);
     if (!firstListed.every((key) => present.has(key))) throw new StorageFailure('relaunch');
 
-    const { heads, needed, ...survey } = surveyKeys(listed);
+    const { heads, needed, litter, lastNumber } = surveyKeys(listed);
     if (heads.length === 0 && marker.exists()) throw new StorageFailure('lost');
-    const values = new Map(
+    const pairs =
       needed.length > 0
         ? await keyValue.multiGet(needed).catch(StorageFailure.as('unreadable'))
-        : [],
-    );
+        : [];
     try {
-      return { ...survey, needed, ...replay(heads, values) };
+      const { contents, backlog } = replay(heads, new Map(pairs));
+      const keptAside = new Set(contents.local.damagedKeys);
+      return {
+        contents,
+        backlog,
+        needed,
+        lastNumber,
+        litter: litter.filter((key) => !keptAside.has(key)),
+      };
     } catch (error) {
       throw new StorageFailure('damaged', error);
     }
+  }
+
+  return {
+    read,
+    salvage: async () => salvage(keyValue, [...new Set([...(await list()), ...firstListed])]),
   };
 }

@@ -3,6 +3,7 @@
 import pTimeout from 'p-timeout';
 
 import { decodeFile, MAX_FILE_BYTES } from './fileFormat';
+import { sharedWhileInFlight } from './sharedCalls';
 
 const BATCH_MS = 5000;
 const READ_MS = 8000;
@@ -10,22 +11,20 @@ const BATCH_RECORDS = 5000;
 
 /**
  * Gives `readBatch(names, onFile)`, which calls `onFile(name, records)` for each file that it gets to.
- * It resolves to `{ read, left, more }`: how many files it read, how many are still to come, and
- * whether calling again at once would get further. A file that cannot be used is in neither count.
+ * It resolves to `{ read, unusable, waiting, more }`: how many files it read and how many cannot be
+ * used, the names still to come, and whether calling again at once would get further.
  */
 export function createBatchReader(files) {
+  const read = sharedWhileInFlight(files.read);
   // Names that gave nothing last time, least recently tried first. They go behind the others.
   const passedOver = new Map();
 
   async function tryFile(name) {
-    try {
-      const reading = files.read(name, MAX_FILE_BYTES);
-      const text = await pTimeout(reading, { milliseconds: READ_MS, fallback: () => null });
-      return text === null ? { isComing: true } : { records: decodeFile(text) };
-    } catch (error) {
-      if (error.code === 'unavailable') throw error;
-      return { isComing: false };
-    }
+    const text = await pTimeout(read(name, MAX_FILE_BYTES), {
+      milliseconds: READ_MS,
+      fallback: () => null,
+    });
+    return text === null ? { isComing: true } : { isComing: false, records: decodeFile(text) };
   }
 
   return async function readBatch(names, onFile) {
@@ -48,11 +47,13 @@ export function createBatchReader(files) {
         passedOver.set(name, isComing);
       }
     }
-    const read = order.length - unread.size;
+    const waiting = [...unread].filter((name) => passedOver.get(name) ?? true);
+    const readCount = order.length - unread.size;
     return {
-      read,
-      left: [...unread].filter((name) => passedOver.get(name) ?? true).length,
-      more: tried < untried.length || (read > 0 && tried < order.length),
+      read: readCount,
+      unusable: unread.size - waiting.length,
+      waiting,
+      more: tried < untried.length || (readCount > 0 && tried < order.length),
     };
   };
 }

@@ -13,15 +13,19 @@ export const markerName = (id) => `${MARKER_PREFIX}${id}.json`;
 
 /** False for a newer format's files, which are skipped without being opened. */
 export const isRecordsName = (name) => name.startsWith(RECORDS_PREFIX);
+export const isNewerName = (name) => /^records-\d+-/.test(name) && !isRecordsName(name);
 export const isMarkerName = (name) => name.startsWith(MARKER_PREFIX);
 
 export const encodeFile = (records) => JSON.stringify({ version: FORMAT_VERSION, records });
 
-/** The file's list of records, each still unchecked. Throws if this is not a file of our format. */
+/** The file's list of records, each still unchecked, or undefined if it is not a file of our format. */
 export function decodeFile(text) {
-  const { version, records } = JSON.parse(text);
-  if (version !== FORMAT_VERSION || !Array.isArray(records) || records.length > RECORDS_PER_FILE) {
-    throw new Error('Not a records file of this format');
+  try {
+    const { version, records } = JSON.parse(text);
+    const isOurs =
+      version === FORMAT_VERSION && Array.isArray(records) && records.length <= RECORDS_PER_FILE;
+    return isOurs ? records : undefined;
+  } catch {
+    return undefined;
   }
-  return records;
 }

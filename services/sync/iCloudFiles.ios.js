@@ -7,9 +7,10 @@ import { SyncFailure } from './failure';
 const SCOPE = CloudStorageScope.AppData;
 const PLACEHOLDER = /^\.(.+)\.icloud$/;
 
+const isSignedOut = (error) => error.code === CloudStorageErrorCode.DIRECTORY_NOT_FOUND;
+
 function rethrow(error) {
-  const isSignedOut = error.code === CloudStorageErrorCode.DIRECTORY_NOT_FOUND;
-  throw new SyncFailure(isSignedOut ? 'unavailable' : 'failed', error);
+  throw new SyncFailure(isSignedOut(error) ? 'unavailable' : 'failed', error);
 }
 
 export function createICloudFiles(cloud = CloudStorage) {
@@ -19,10 +20,10 @@ export function createICloudFiles(cloud = CloudStorage) {
   async function read(name, maxBytes) {
     try {
       const { size } = await cloud.stat(name, SCOPE);
-      if (size > maxBytes) throw new Error('The file is too large');
-      return await cloud.readFile(name, SCOPE);
+      return size > maxBytes ? '' : await cloud.readFile(name, SCOPE);
     } catch (error) {
-      if (error.code !== CloudStorageErrorCode.FILE_NOT_FOUND) rethrow(error);
+      if (isSignedOut(error)) rethrow(error);
+      // A file that is not here fails as missing or as unreadable, depending on the iOS version.
       await startDownload(name);
       return null;
     }
@@ -34,7 +35,7 @@ export function createICloudFiles(cloud = CloudStorage) {
   }
 
   return {
-    available: () => cloud.isCloudAvailable(),
+    available: () => cloud.isCloudAvailable().catch(rethrow),
     list,
     read,
     write: (name, text) => cloud.writeFile(name, text, SCOPE),

@@ -12,9 +12,8 @@ export function createMemorySyncStore(folder = new Map()) {
       available: async () => true,
       list: async () => [...folder.keys()],
       async read(name, maxBytes) {
-        const text = folder.get(name);
-        if (text.length > maxBytes) throw new Error('The file is too large');
-        return text;
+        const text = folder.get(name) ?? null;
+        return text?.length > maxBytes ? '' : text;
       },
       write: async (name, text) => void folder.set(name, text),
     },

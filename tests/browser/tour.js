@@ -112,7 +112,15 @@ export async function tour(page, records, look) {
   await stop('sync-notices', 'unpaid-again');
   await stop('strays', 'confirm', 'review-strays');
 
-  await store(page, [['ledger/99/commit/1', '{}']]);
+  user = await openApp(page, {
+    records: [...records, { ...records[0], id: person().id, createdAt: departed.createdAt }],
+    local: { wasRecovered: true, replacedBySync: [{ id: unpaidBySync[0], amountCents: 12_500 }] },
+  });
+  await stop('more-notices', 'replaced');
+  await stop('twins', 'confirm', 'review-twins');
+
+  await store(page, [['ledger/1/commit/1', '{']]);
   await page.goto('/');
-  await stop('storage-trouble', 'retry');
+  await stop('storage-trouble', 'storage-recover');
+  await stop('recovered', 'recovered', 'storage-recover');
 }

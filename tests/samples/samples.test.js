@@ -1,9 +1,8 @@
 // Data exactly as released versions stored it. Every later release must open it whole, so a sample
 // is never edited: a new format gets a new folder.
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
-import { createSyncCycle } from '@/store/syncCycle';
 
-import { launchLedger, plainContents, rethrowBug } from '../support/ledgerFixtures';
+import { launchLedger, plainContents, cycleFor } from '../support/ledgerFixtures';
 import { diskWith, emptyDisk } from '../support/fakeAsyncStorage';
 import device from './format-1/device.json';
 import expected from './format-1/expected.json';
@@ -23,7 +22,7 @@ test('format 1 in iCloud reaches a new device whole', async () => {
   const { ledger, journal } = launchLedger(emptyDisk(), { clock });
   await ledger.open();
   const syncStore = createMemorySyncStore(new Map(Object.entries(iCloud)));
-  await createSyncCycle({ ledger, syncStore, reportBug: rethrowBug }).run();
+  await cycleFor(ledger, syncStore).run();
   const sent = expected.records.filter(({ id }) => !expected.unsent.includes(id));
   expect(plainContents(await journal.open()).records).toEqual(sent);
 });

@@ -56,3 +56,20 @@ test('a bug in the sync cycle is reported, and a failure of the cloud is not', a
   await act(user.stores.sync.run);
   expect(reportCrash.mock.calls).toEqual([[bug]]);
 });
+
+test('the error page opens what can be read, and says to check it', async () => {
+  const harm = (disk) => disk.manifest.set('ledger/1/commit/2', '{"local":');
+  const user = await openApp({ records, harm });
+  await user.tap('storage-recover');
+  await user.reads('total-owed', '$75.00');
+  await user.restart();
+  await user.sees('recovered', 'paid marks');
+});
+
+test('a stored record that turns out malformed leads to the same page', async () => {
+  const user = await openApp({
+    records: [...records, entry(ana, '2026-06-11', 60, { amountCents: -1 })],
+  });
+  await user.tap('storage-recover');
+  await user.reads('total-owed', '$75.00');
+});

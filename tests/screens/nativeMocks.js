@@ -37,6 +37,7 @@ jest.mock('expo-network', () => {
   const listeners = new Set();
   return {
     listeners,
+    getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
     addNetworkStateListener: (listener) =>
       listeners.add(listener) && { remove: () => listeners.delete(listener) },
   };

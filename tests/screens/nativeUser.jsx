@@ -12,6 +12,7 @@ import { AccessibilityInfo, AppState, Platform, Share } from 'react-native';
 import { App } from '@/app/App';
 import { createBilling } from '@/services/billing';
 import { reportCrash } from '@/services/crashReports';
+import { isOnline } from '@/services/network';
 import { deviceRegion, deviceTimeZone } from '@/services/region';
 import { createJournal } from '@/services/storage/journal';
 import { createStores } from '@/store/createStores';
@@ -53,10 +54,11 @@ beforeEach(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true)
 
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
 
-/** `fault` is `launchStorage`'s. The other options replace the device's services. */
-export async function openApp({ records = [], local, now = NOW, fault, ...services } = {}) {
+/** `fault` is `launchStorage`'s, and `harm(disk)` damages what is stored. The other options replace the device's services. */
+export async function openApp({ records = [], local, now = NOW, fault, harm, ...services } = {}) {
   const disk =
     records.length > 0 || local ? diskWith(await storedPairs(records, local)) : emptyDisk();
+  harm?.(disk);
   let view;
 
   async function launch() {
@@ -68,6 +70,7 @@ export async function openApp({ records = [], local, now = NOW, fault, ...servic
       createBilling,
       clock: () => now,
       timeZone: deviceTimeZone,
+      isOnline,
       reportCrash,
       newId: randomUUID,
       region: deviceRegion(),

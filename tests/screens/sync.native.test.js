@@ -1,8 +1,8 @@
-// Two whole apps, kept in step through a SyncStore.
+// Sync as the user sees it: its status, and its banners.
 import './nativeMocks';
 
 import { act } from '@testing-library/react-native';
-import { listeners } from 'expo-network';
+import { getNetworkStateAsync, listeners } from 'expo-network';
 import { Platform } from 'react-native';
 
 import { logShifts } from '@/ledger/changes';
@@ -10,50 +10,13 @@ import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
 
 import { confirmPaid, pickTimes, saveEntry } from '../flows/steps';
 import { byId, shiftFor } from '../support/ledgerFixtures';
-import { createAccount, createFakeCloud } from '../support/fakeCloud';
+import { createAccount } from '../support/fakeCloud';
 import { entry, NOW, person, TODAY } from '../support/household';
 import { openApp, settle } from './nativeUser';
+import { changeOn, inICloud, inMemory, openPair } from './pair';
 
 const ana = person('Ana');
 const shift = entry(ana, TODAY, '13:00-16:00');
-
-function inMemory() {
-  const folder = new Map();
-  const stores = [createMemorySyncStore(folder), createMemorySyncStore(folder)];
-  return {
-    stores,
-    deliver() {},
-    setOnline: (isOnline) => stores[0].behave(isOnline ? {} : { failWith: 'failed' }),
-  };
-}
-
-function inICloud() {
-  const cloud = createFakeCloud();
-  const phones = [cloud.addDevice(), cloud.addDevice()];
-  return {
-    phones,
-    stores: phones.map((phone) => phone.syncStore),
-    deliver: cloud.deliver,
-    setOnline: (isOnline) => (phones[0].online = isOnline),
-  };
-}
-
-async function openPair(link, records) {
-  // Only the app that started last can be tapped.
-  const second = await openApp({ syncStore: link.stores[1], now: NOW + 60_000 });
-  link.deliver();
-  const first = await openApp({ records, syncStore: link.stores[0] });
-  async function syncBoth() {
-    for (const user of [first, second, first]) {
-      await act(user.stores.sync.run);
-      link.deliver();
-    }
-  }
-  await syncBoth();
-  return { first, second, syncBoth };
-}
-
-const changeOn = (user, plan) => act(() => user.stores.ledger.change(plan));
 
 const LINKS = [
   ['the in-memory store', inMemory],
@@ -97,6 +60,44 @@ test('with no account the banner shows, and Settings counts what waits', async (
   await user.tap('sync-now');
   await user.reads('sync-status', 'Saved to iCloud Drive.');
   await user.reads('sync-last', 'Last sync: Wed, Jun 17, 6:00 PM');
+});
+
+test('offline, Settings says so and shows no new sync', async () => {
+  const user = await openApp({ records: [ana, shift], syncStore: createMemorySyncStore() });
+  getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+  await user.comeBackAt(NOW + 3_600_000);
+  await user.tap('tab-settings');
+  await user.sees('sync-status', 'This device is offline');
+  await user.reads('sync-last', 'Last sync: Wed, Jun 17, 6:00 PM');
+  getNetworkStateAsync.mockResolvedValue({ isConnected: true });
+});
+
+test('files that cannot be used are counted, and the balance is not called final', async () => {
+  const folder = new Map([
+    ['records-1-bad.json', '{'],
+    ['records-2-new.json', '{}'],
+  ]);
+  const user = await openApp({ records: [ana, shift], syncStore: createMemorySyncStore(folder) });
+  await user.sees('download-banner', '2 files in iCloud could not be used');
+  await user.sees('person-row', 'owed so far');
+  await user.tap('dismiss-banner');
+  await user.counts('download-banner', 0);
+  await user.tap('tab-settings');
+  await user.reads('sync-status', 'Sync is on.');
+  await user.sees('sync-skipped', '1 file in iCloud cannot be used');
+  await user.sees('sync-skipped', '1 file in iCloud is from a newer version');
+});
+
+test('sync runs now and then while the app is in front, and as payday opens', async () => {
+  const beats = jest.spyOn(global, 'setInterval');
+  const syncStore = createMemorySyncStore();
+  const user = await openApp({ records: [ana, shift], syncStore });
+  const pull = jest.spyOn(syncStore, 'pull');
+  await act(async () => beats.mock.calls.find(([, gap]) => gap === 120_000)[0]());
+  beats.mockRestore();
+  expect(pull).toHaveBeenCalledTimes(1);
+  await user.tap('card-mark-paid');
+  expect(pull).toHaveBeenCalledTimes(2);
 });
 
 test('without iCloud the banner can be dismissed for good', async () => {

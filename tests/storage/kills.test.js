@@ -1,5 +1,6 @@
 // Kills the app at every step of every storage call, and restarts it on what was left.
 import * as changes from '@/ledger/changes';
+import * as repairs from '@/ledger/repairs';
 
 import { copyDisk, diskWith, emptyDisk, storedPairs } from '../support/fakeAsyncStorage';
 import {
@@ -30,7 +31,7 @@ const ACTIONS = {
   'add a person': change(() => changes.addPerson(PERSON)),
   'edit a person': change(() => byId.editPerson(ANA.id, PERSON)),
   'delete a person with 1,100 entries': change(() => byId.deletePerson(ANA.id)),
-  'restore a person': change(() => changes.restorePerson(GONE.id)),
+  'restore a person': change((book) => repairs.restorePerson(book.strays)),
   'log a shift': change(() => changes.logShifts(shiftFor(ANA.id))),
   'log a shift with a long note': change(() =>
     changes.logShifts(shiftFor(ANA.id, '"'.repeat(500))),
@@ -44,8 +45,8 @@ const ACTIONS = {
   'mark 501 paid': change((book) => changes.markEntries(unpaid(book).slice(0, 501), 'paid')),
   'mark unpaid': change((book) => changes.markEntries([held(book, PAID)], 'unpaid')),
   'reprice 1,100 entries': change((book) => changes.repriceEntries(unpaid(book), book.people)),
-  'move strays': change(() => changes.moveStrays(GONE.id, BEA.id)),
-  'discard strays': change(() => changes.discardStrays(GONE.id)),
+  'move strays': change((book) => repairs.moveStrays(book.strays, BEA.id)),
+  'discard strays': change((book) => repairs.discardStrays(book.strays)),
   'choose a setting': change(() => changes.chooseSetting('weekStart', 'sun')),
   undo: change((book) => changes.undoChange({ before: [], after: unpaid(book).slice(0, 2) })),
   'cache the entitlement': ({ ledger }) => ledger.remember({ entitlement: null }),

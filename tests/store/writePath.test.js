@@ -1,5 +1,6 @@
 // The rules hold on the write path, whatever a screen offers.
 import * as changes from '@/ledger/changes';
+import { discardStrays, moveStrays, restorePerson } from '@/ledger/repairs';
 
 import { byId, shiftFor } from '../support/ledgerFixtures';
 import { entry, PAID, person, PRO, TODAY } from '../support/household';
@@ -31,7 +32,7 @@ test.each([
     'paidLocked',
   ],
   ['logging for an archived person', () => changes.logShifts(shiftFor(retired.id)), 'archived'],
-  ['moving strays to them', () => changes.moveStrays(gone.id, retired.id), 'archived'],
+  ['moving strays to them', (book) => moveStrays(book.strays, retired.id), 'archived'],
   [
     'one late day among several',
     () => changes.logShifts(shiftFor(ana.id, '', { dates: [TODAY, '2026-06-25'] })),
@@ -141,3 +142,30 @@ test('records have exactly the specified fields, and the first person fixes the 
     (await ledger.change(changes.markEntries([marked], 'unpaid'))).after[0].paidMarkedAt,
   ).toBeNull();
 });
+
+test('Discard takes only the strays of the person that it was asked about', async () => {
+  const other = person('Other', { deleted: true });
+  const { ledger, book } = await openLedger([...records, other, entry(other, TODAY, 120)], PRO);
+  await ledger.change(discardStrays(book().strays.filter(({ personId }) => personId === gone.id)));
+  expect(book().strays).toMatchObject([{ personId: other.id }]);
+});
+
+test('Restore brings back what the deletion took, and not what was deleted before it', async () => {
+  const fromFastClock = entry(ana, TODAY, 60, { updatedAt: '2026-07-01T00:00:00.000Z' });
+  const { ledger, book } = await openLedger([ana, owed, paid, fromFastClock]);
+  await ledger.change(byId.deleteEntry(owed.id));
+  await ledger.change(byId.deletePerson(ana.id));
+  const stray = entry(ana, TODAY, 30);
+  await ledger.transact(() => ({ records: [stray] }));
+  await ledger.change(restorePerson(book().strays));
+  expect(
+    book()
+      .entries.map(({ id }) => id)
+      .sort(),
+  ).toEqual([paid.id, fromFastClock.id, stray.id]);
+});
+
+test('nothing is marked while the history is known to be partial', () =>
+  expectRefusal((book) => changes.markEntries([book.records.get(owed.id)], 'paid'), 'downloading', {
+    download: 'partial',
+  }));

@@ -5,7 +5,8 @@ const nativeError = (code) => Object.assign(new Error(code), { code });
 
 /**
  * `device.container` maps a name to `{ text, version, isUnsent, isWanted }`; `text` is null until
- * the file is downloaded. `device.onCall(method, name)` is awaited before each call.
+ * the file is downloaded. `device.onCall(method, name)` is awaited before each call, and reading
+ * a name in `device.unreadable` fails.
  */
 export function nativeModuleFor(device) {
   function locate(path, scope) {
@@ -26,6 +27,7 @@ export function nativeModuleFor(device) {
     isCloudAvailable: () => Boolean(device.account),
     listFiles(path, scope) {
       if (locate(path, scope) !== '') throw nativeError('ERR_READ_ERROR');
+      device.onList?.();
       const shown = ([name, file]) => (isPlaceholder(file) ? `.${name}.icloud` : name);
       return ['Documents', ...[...device.container].map(shown).sort()];
     },
@@ -37,7 +39,8 @@ export function nativeModuleFor(device) {
     readFile(path, scope) {
       const name = locate(path, scope);
       const file = existing(name);
-      if (file.text === null && !device.online) throw nativeError('ERR_READ_ERROR');
+      if (device.unreadable?.has(name) || (file.text === null && !device.online))
+        throw nativeError('ERR_READ_ERROR');
       if (file.text === null) Object.assign(file, device.account.files.get(name));
       return file.text;
     },
@@ -54,8 +57,8 @@ export function nativeModuleFor(device) {
       const name = locate(path, scope);
       if (!overwrite && device.container.has(name)) throw nativeError('ERR_FILE_EXISTS');
       if (device.writesFail) throw nativeError('ERR_WRITE_ERROR');
-      device.container.set(name, { text, isUnsent: true });
       device.onWrite?.(name, text);
+      device.container.set(name, { text, isUnsent: true });
     },
   };
 

@@ -5,6 +5,7 @@ import { amountFor } from '@/ledger/money';
 import { isBug } from '@/services/failure';
 import { createJournal } from '@/services/storage/journal';
 import { createLedgerStore } from '@/store/ledgerStore';
+import { createSyncCycle } from '@/store/syncCycle';
 
 import { launchStorage } from './fakeAsyncStorage';
 
@@ -88,6 +89,10 @@ export const byId = {
 export function rethrowBug(error) {
   if (isBug(error)) throw error;
 }
+
+/** A sync cycle that is online unless `isOnline` says otherwise. */
+export const cycleFor = (ledger, syncStore, isOnline = async () => true) =>
+  createSyncCycle({ ledger, syncStore, isOnline, reportBug: rethrowBug });
 
 /**
  * Starts the real ledger store and journal on `disk`; `ledger.open()` is left to the caller.

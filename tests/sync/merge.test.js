@@ -14,13 +14,16 @@ const currency = (offset, value, chosen) => ({
 });
 const ID = at(0).id;
 
-function merge(records, pulled, { queued = false, local = { lastSyncAt: stampAt(START) } } = {}) {
+function merge(records, pulled, { queued = false, isAnothers = false, local = {} } = {}) {
   const stored = {
     records: new Map(records.map((record) => [record.id, record])),
     unsent: new Set(queued ? records.map(({ id }) => id) : []),
     local,
   };
-  return mergePulled(stored, pulled, () => false);
+  return mergePulled(stored, pulled, {
+    wasSentFromHere: () => false,
+    cameByPull: () => isAnothers,
+  });
 }
 
 test.each([
@@ -106,6 +109,7 @@ test('a thirteenth month is skipped, also by an engine that reads it as January'
 describe('the notice that a paid entry became unpaid', () => {
   const paid = (offset) => at(offset, { status: 'paid' });
   const noticeOf = (...args) => merge(...args).local.unpaidBySync;
+  const FIRST_DOWNLOAD = { local: { historyBefore: stampAt(START + 5) } };
 
   test('names an entry whether the unpaid version was pulled or is queued', () => {
     expect(noticeOf([paid(1)], [at(2)])).toEqual([ID]);
@@ -115,11 +119,73 @@ describe('the notice that a paid entry became unpaid', () => {
   test('stays away when paid wins, the entry is deleted, or history is first downloaded', () => {
     expect(noticeOf([paid(2)], [at(1)])).toBeUndefined();
     expect(noticeOf([paid(1)], [at(2, { deleted: true })])).toBeUndefined();
-    expect(noticeOf([], [paid(1), at(2)], { local: {} })).toBeUndefined();
+    expect(noticeOf([], [paid(1), at(2)], FIRST_DOWNLOAD)).toBeUndefined();
+  });
+
+  test('names an entry that was changed here during a first download, sent or not', () => {
+    expect(noticeOf([at(9)], [paid(1)], { ...FIRST_DOWNLOAD, queued: true })).toEqual([ID]);
+    expect(noticeOf([at(9)], [paid(1)], FIRST_DOWNLOAD)).toEqual([ID]);
   });
 
   test('drops an entry that is paid again', () => {
     expect(noticeOf([at(2)], [paid(3)], { local: { unpaidBySync: [ID] } })).toEqual([]);
+  });
+});
+
+describe('the notice that an amount was replaced', () => {
+  const corrected = (offset, fields) =>
+    at(offset, { minutes: 300, amountCents: 12_500, ...fields });
+  const madeHere = { local: { corrected: [ID] } };
+
+  test.each([
+    [
+      'a correction made here loses to a mark',
+      [corrected(1)],
+      [at(2, { status: 'paid' })],
+      madeHere,
+    ],
+    [
+      'a correction made here loses to a deletion',
+      [corrected(1)],
+      [at(2, { deleted: true })],
+      madeHere,
+    ],
+    ['a mark made here beats a correction', [at(2, { status: 'paid' })], [corrected(1)], {}],
+    ['a deletion made here beats a correction', [at(2, { deleted: true })], [corrected(1)], {}],
+    [
+      'a mark loses to one for another amount',
+      [corrected(1, { status: 'paid' })],
+      [at(2, { status: 'paid' })],
+      {},
+    ],
+    [
+      'a mark loses to a deletion of the unpaid entry',
+      [corrected(1, { status: 'paid' })],
+      [at(2, { deleted: true })],
+      {},
+    ],
+  ])('gives the amount when %s', (_, ...args) => {
+    expect(merge(...args).local.replacedBySync).toEqual([{ id: ID, amountCents: 12_500 }]);
+  });
+
+  test.each([
+    ['another device corrects an entry', [at(0)], [corrected(1)], {}],
+    ['it corrects one twice', [at(0)], [corrected(1), at(2)], {}],
+    ['its changes come out of order', [at(2)], [corrected(1)], { isAnothers: true }],
+    [
+      'a correction is marked paid as it stands',
+      [corrected(1)],
+      [corrected(2, { status: 'paid' })],
+      madeHere,
+    ],
+    [
+      'a paid entry goes with its person',
+      [at(1, { status: 'paid' })],
+      [at(2, { status: 'paid', deleted: true })],
+      {},
+    ],
+  ])('stays away when %s', (_, ...args) => {
+    expect(merge(...args).local.replacedBySync).toBeUndefined();
   });
 });
 

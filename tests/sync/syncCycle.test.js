@@ -1,8 +1,8 @@
 import * as changes from '@/ledger/changes';
 import { createDeviceSyncStore } from '@/services/sync';
 import { SyncFailure } from '@/services/sync/failure';
+import { encodeFile } from '@/services/sync/fileFormat';
 import { createMemorySyncStore } from '@/services/sync/memorySyncStore';
-import { createSyncCycle } from '@/store/syncCycle';
 
 import {
   byId,
@@ -16,7 +16,7 @@ import {
   shiftFor,
   stampAt,
   stubOf,
-  rethrowBug,
+  cycleFor,
 } from '../support/ledgerFixtures';
 import { diskWith, pairsOn, storedPairs } from '../support/fakeAsyncStorage';
 import { createAccount, createFakeCloud } from '../support/fakeCloud';
@@ -26,11 +26,11 @@ beforeEach(() => jest.useFakeTimers({ now: START, doNotFake: ['setImmediate', 'n
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const { id: newId } = createRandom(1);
 
-async function appOn(syncStore, records = []) {
-  const disk = diskWith(await storedPairs(records));
+async function appOn(syncStore, records = [], { disk: given, isOnline } = {}) {
+  const disk = given ?? diskWith(await storedPairs(records));
   const app = launchLedger(disk, { clock: () => Date.now(), newId });
   await app.ledger.open();
-  const cycle = createSyncCycle({ ledger: app.ledger, syncStore, reportBug: rethrowBug });
+  const cycle = cycleFor(app.ledger, syncStore, isOnline);
   const log = () => app.ledger.change(changes.logShifts(shiftFor(ANA.id)));
   const shown = [];
   cycle.state.subscribe((state) => shown.push(state));
@@ -265,6 +265,88 @@ describe('over iCloud', () => {
     expect(other.state.getState()).toEqual({ phase: 'idle', progress: { done: 30, total: 31 } });
   });
 
+  test('a file that fails to read is asked for and tried again, and until then nothing is done', async () => {
+    const second = cloud.addDevice();
+    cloud.deliver();
+    second.unreadable = new Set(
+      [...second.container.keys()].filter((name) => name.startsWith('records')),
+    );
+    const calls = callsOn(second);
+    const other = await appOn(second.syncStore);
+    other.start();
+    await other.run();
+    expect(calls).toContain('triggerSync');
+    expect(other.state.getState().progress).toEqual({ done: 0, total: 1 });
+    expect(other.now().local).toMatchObject({ download: 'partial' });
+    expect(other.now().local.lastSyncAt).toBeUndefined();
+    second.unreadable.clear();
+    await pass(2000);
+    expect(other.book().records).toEqual(app.book().records);
+    expect(other.now().local.download).toBeNull();
+  });
+
+  test('a listing that outlasts its time-out is used by the next try, and not begun again', async () => {
+    const calls = [];
+    phone.onCall = (method) =>
+      calls.push(method) &&
+      method === 'listFiles' &&
+      new Promise((done) => setTimeout(done, 20_000));
+    app.start();
+    app.run();
+    await pass(21_000);
+    expect([app.phase(), calls.filter((call) => call === 'listFiles').length]).toEqual(['idle', 1]);
+  });
+
+  test('offline, a run says so and notes no sync', async () => {
+    const offline = await appOn(cloud.addDevice().syncStore, [ANA], {
+      isOnline: async () => false,
+    });
+    await offline.logAndRun();
+    expect([offline.phase(), offline.now().local.lastSyncAt]).toEqual(['offline', undefined]);
+  });
+
+  test('a purge is not done while a file fails to read', async () => {
+    await app.ledger.change(byId.deleteEntry(entryOf(1).id)).then(app.run);
+    phone.unreadable = new Set(
+      [...phone.container.keys()].filter((name) => name.startsWith('records')).slice(0, 1),
+    );
+    await pass(31 * DAY_MS);
+    await app.run();
+    expect(app.now().local.cloudPurgeDue).toBe(true);
+    phone.unreadable.clear();
+    await app.run();
+    cloud.exchange();
+    expect(textIn(cloud.account)).not.toContain('private');
+  });
+
+  test('a long purge lets a change out, and after a relaunch goes on where it was', async () => {
+    for (let count = 0; count < 1000; count += 1) {
+      cloud.account.files.set(`records-1-old${count}.json`, { text: encodeFile([]), version: 1 });
+    }
+    cloud.deliver();
+    await app.ledger.change(byId.deleteEntry(entryOf(1).id)).then(app.run);
+    await pass(31 * DAY_MS);
+    let reads = 0;
+    let readsBeforePush;
+    phone.onWrite = (name, text) => text.includes('2026-06-01') && (readsBeforePush ??= reads);
+    const killed = new Promise((resolve) => {
+      phone.onCall = async (method, name) => {
+        if (method !== 'readFile' || !name.includes('old')) return;
+        reads += 1;
+        if (reads === 10) await app.log().then(() => void app.run());
+        if (reads === 700) await new Promise(resolve);
+      };
+    });
+    app.run();
+    await killed;
+    expect(readsBeforePush).toBeLessThanOrEqual(200);
+
+    const relaunched = await appOn(phone.newSyncStore(), [], { disk: app.disk });
+    await relaunched.run();
+    expect(reads).toBeLessThanOrEqual(1200);
+    expect(relaunched.now().local.cloudPurgeDue).toBe(false);
+  });
+
   test('an evicted file is neither read again nor resent', async () => {
     phone.evict();
     const calls = callsOn(phone);
@@ -291,7 +373,13 @@ describe('over iCloud', () => {
       return calls;
     }
     const calls = await callsWith(250);
-    expect(calls.filter((call) => /^(read|create)File/.test(call))).toHaveLength(2);
+    // One listing; the account's marker, and the file written and read back.
+    expect(calls.filter((call) => /^(list|read|create)File/.test(call))).toEqual([
+      'listFiles',
+      'readFile',
+      'createFile',
+      'readFile',
+    ]);
     expect(await callsWith(12_500)).toEqual(calls);
   });
 

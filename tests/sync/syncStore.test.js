@@ -143,6 +143,7 @@ describe.each([
     world.deliver();
     const pulled = await world.second.pull(new Set());
     expect(pulled).toMatchObject({ records: [ANA], left: 0, more: false });
+    expect(pulled.unusable + pulled.newer).toBe(1);
     expect(pulled.token.has(name)).toBe(false);
     expect(world.texts().get(name)).toBe(text);
   });

@@ -2,10 +2,18 @@
 // fail, stall or be killed at any call. It needs Jest's fake timers.
 import assert from 'node:assert/strict';
 
-import { createSyncCycle } from '@/store/syncCycle';
+import pTimeout from 'p-timeout';
 
-import { DAY_MS, launchLedger, LIFETIME, stampAt, rethrowBug } from '../../support/ledgerFixtures';
+import {
+  DAY_MS,
+  launchLedger,
+  LIFETIME,
+  stampAt,
+  cycleFor,
+  rethrowBug,
+} from '../../support/ledgerFixtures';
 import { copyDisk, emptyDisk } from '../../support/fakeAsyncStorage';
+import { createWatch } from './onTheWay';
 import { randomPlan } from './userActions';
 
 const never = () => new Promise(() => {});
@@ -21,7 +29,8 @@ export async function createPhone(world) {
     firstTriggerFails: random.chance(0.5),
   });
   let disk = emptyDisk();
-  let app, cycle, stored, lastChange, backup, isDead, isAccepting, isPlanned, leak;
+  let app, cycle, stored, lastChange, backup, isDead, isAccepting, isPlanned, breach;
+  const watch = createWatch(device, { breach: (text) => (breach ??= text), count });
   let seen = new Map();
   let stalled = [];
   // The accounts that this phone's records may go to: the first it joined, or one the user chose.
@@ -58,10 +67,14 @@ export async function createPhone(world) {
   }
 
   device.onCall = cloudFault;
-  device.onWrite = (name) => {
+  device.onList = watch.onList;
+  device.onWrite = (name, text) => {
+    watch.onRewrite(name, text);
     world.accountOfFile.set(name, device.account);
     noteFirstAccount();
-    leak ||= name.startsWith('records') && !agreed.has(device.account);
+    if (name.startsWith('records') && !agreed.has(device.account)) {
+      breach ??= 'Records went to an account that the user had not agreed to';
+    }
   };
 
   async function launch() {
@@ -74,27 +87,31 @@ export async function createPhone(world) {
     const { commit } = app.journal;
     app.journal.commit = (saving) => {
       if (isPlanned) witness.attempted(saving.records);
+      watch[isPlanned ? 'onUserCommit' : 'onOtherCommit'](saving, stored);
       isPlanned = false;
       return commit(saving);
     };
-    cycle = createSyncCycle({
-      ledger: app.ledger,
-      syncStore: device.newSyncStore(),
-      reportBug: rethrowBug,
-    });
+    cycle = cycleFor(app.ledger, device.newSyncStore(), async () => device.online);
     await Promise.race([app.ledger.open(), app.killed]);
     if (isDead) return launch();
     assert.equal(app.ledger.state.getState().failure, null);
     stored = await app.journal.open();
+    const show = () => watch.onShow(stored, cycle.state.getState());
+    [app.ledger.state, cycle.state].forEach((state) => state.subscribe(show));
+    show();
   }
 
   /** Runs `work` to its end or to a kill, then checks what the phone holds. */
   async function perform(work) {
-    await Promise.race([work(), app.killed]);
+    let isDone = false;
+    const working = Promise.race([work(), app.killed]).finally(() => (isDone = true));
+    // A call that has joined a stalled one ends only when its time is up.
+    for (await untilQuiet(); !isDone; await untilQuiet()) jest.advanceTimersByTime(15_000);
+    await working;
     if (random.chance(0.5)) await Promise.race([app.idle(), app.killed]);
     await untilQuiet();
     if (isDead) await launch();
-    assert(!leak, 'Records went to an account that the user had not agreed to');
+    assert(!breach, breach);
     witness.checkStep(seen, stored.records);
     seen = new Map(stored.records);
   }
@@ -140,6 +157,20 @@ export async function createPhone(world) {
     sync: () => perform(cycle.run),
     relaunch: () => perform(app.kill),
     acceptAccount,
+    /** A purge that carries on with `stubs` although some of their records have since returned. */
+    purgeLate(stubs) {
+      const outdated = stubs.filter(
+        ({ id, updatedAt }) => stored.records.get(id)?.updatedAt > updatedAt,
+      );
+      if (outdated.length === 0) return undefined;
+      count('purges with outdated stubs');
+      const purge = () =>
+        pTimeout(device.newSyncStore().purge(outdated, new Set(stored.token)), {
+          milliseconds: 15_000,
+          fallback() {},
+        });
+      return perform(() => purge().catch(rethrowBug));
+    },
     answerLateCalls,
     async signIn(account) {
       while (stalled.length > 0) await answerLateCalls();

@@ -1,6 +1,7 @@
 // A random thing that a user could do with the book in front of them.
 import * as changes from '@/ledger/changes';
 import { kindOf } from '@/ledger/records';
+import * as repairs from '@/ledger/repairs';
 
 import { byId, shiftFor } from '../../support/ledgerFixtures';
 
@@ -9,7 +10,9 @@ export function randomPlan(random, book, lastChange) {
   const person = random.pick(book.people);
   const entry = random.pick(book.entries);
   const stray = random.pick(book.strays);
-  const buried = random.pick([...book.records.values()].filter((one) => one.deleted && one.name));
+  const strays = book.strays.filter(({ personId }) => personId === stray.personId);
+  const twins = repairs.findTwins(book.people);
+  const minutes = random.pick([60, 60, 90, 120]);
   const note = `note ${random.below(1e6)}`;
   const fields = { name: 'Ana', role: 'nanny', rateCents: 100 + random.below(5000), note };
   const status = entry?.status === 'paid' ? 'unpaid' : 'paid';
@@ -19,12 +22,16 @@ export function randomPlan(random, book, lastChange) {
     [person && 1, () => byId.editPerson(person.id, fields)],
     [person && 1, () => byId.deletePerson(person.id)],
     [person && 4, () => changes.logShifts(shiftFor(person.id, note))],
-    [entry && 3, () => byId.editEntry(entry.id, shiftFor(entry.personId, note))],
+    [entry && 3, () => byId.editEntry(entry.id, shiftFor(entry.personId, note, { minutes }))],
     [entry && 3, () => changes.markEntries([entry], status)],
     [entry && 3, () => byId.deleteEntry(entry.id)],
-    [buried && 1, () => changes.restorePerson(buried.id)],
-    [stray && 1, () => changes.discardStrays(stray.personId)],
-    [stray && person && 1, () => changes.moveStrays(stray.personId, person.id)],
+    [stray && 1, () => repairs.restorePerson(strays)],
+    [
+      twins && random.chance(0.3) && 1,
+      () => repairs.mergeTwins(...twins, book.entriesOf[twins[1].id]),
+    ],
+    [stray && 1, () => repairs.discardStrays(strays)],
+    [stray && person && 1, () => repairs.moveStrays(strays, person.id)],
     [canUndo && 1, () => changes.undoChange(lastChange)],
     [1, () => changes.chooseSetting('currency', random.pick(['EUR', 'GBP', 'CHF']))],
   ];

@@ -30,6 +30,8 @@ export function createWitness() {
     /** The app showed these as saved. */
     saved: (records) => promised.push(...records),
 
+    tombstones: () => promised.filter((record) => record.deleted),
+
     /** A phone holding `wiped` was erased. Only what is among `survivors` can still be expected. */
     excuse(wiped, survivors) {
       promised = promised.filter((one) => !covers(wiped, one) || covers(survivors, one));

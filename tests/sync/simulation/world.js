@@ -74,6 +74,7 @@ export async function simulate(seed, count) {
     [1, restore],
     [1, leave],
     [1, repeatFile],
+    [2, (phone) => phone.purgeLate(witness.tombstones().map(stubOf))],
     [1, ({ device }) => device.evict(() => random.chance(0.5))],
     [2, ({ device }) => (device.online = random.chance(0.6))],
     [2, ({ device }) => (device.writesFail = random.chance(0.3))],
