@@ -17,6 +17,7 @@ import { useWordsValue, WordsContext } from '@/hooks/useWords';
 import { i18n } from '@/locales/i18n';
 
 import { Navigation } from './navigation/Navigation';
+import { Column } from './root/Column';
 import { CrashBoundary } from './root/CrashBoundary';
 import { StorageTrouble } from './root/StorageTrouble';
 
@@ -49,7 +50,9 @@ export const App = ({ stores }) => (
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        <Launch />
+        <Column>
+          <Launch />
+        </Column>
         <TapShield />
       </SafeAreaProvider>
     </I18nextProvider>

@@ -5,6 +5,7 @@ import { palette } from './palette';
 
 export const TARGET_SIZE = 44;
 export const PAGE_PADDING = 16;
+export const WIDEST_PAGE = 480;
 /** Text grows with the system setting up to twice body size, where a total still fits a line. */
 export const LARGEST_TEXT = 32;
 

@@ -2,7 +2,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import { canChangePerson, whyNoTime } from '@/ledger/access';
+import { canChangePerson, planOf, whyNoTime } from '@/ledger/access';
 import { personIn } from '@/ledger/book';
 
 import { UpdateGate } from './updateGate';
@@ -17,6 +17,8 @@ export const useLedger = (select) => useGated(useStores().ledger.state, select);
 
 export const useSyncState = (select) => useGated(useStores().sync.state, select);
 
+export const useProState = () => useGated(useStores().pro.state);
+
 export const useBook = () => useLedger((state) => state.book);
 
 export const usePeople = () => useLedger((state) => state.book.people);
@@ -26,6 +28,8 @@ export const usePresent = () => useLedger((state) => state.present);
 export const useToday = () => useLedger((state) => state.present.today);
 
 export const useIsPro = () => useLedger((state) => state.isPro);
+
+export const usePlan = () => useLedger(({ isPro, local }) => planOf(isPro, local.entitlement));
 
 export const usePerson = (id) => useLedger((state) => personIn(state.book, id));
 

@@ -8,6 +8,13 @@ const TRUST_MS = 7 * DAY_MS;
 export const grantsPro = (entitlement, now) =>
   Boolean(entitlement?.isPro) && Math.abs(now - Date.parse(entitlement.checkedAt)) <= TRUST_MS;
 
+/** monthly or lifetime with Pro. Without it: unconfirmed (bought, but not checked lately), expired or free. */
+export function planOf(isPro, entitlement) {
+  if (isPro) return entitlement.productType;
+  if (entitlement?.isPro) return 'unconfirmed';
+  return entitlement?.productType === 'monthly' ? 'expired' : 'free';
+}
+
 export const canAddPerson = (book, isPro) => isPro || book.people.length === 0;
 
 export const canChangePerson = (book, isPro, personId) => isPro || book.people[0]?.id === personId;

@@ -9,7 +9,7 @@ const IN_WORD = /[a-z\d\u00df-\u024f\u0370-\u052f]/;
 const DAY_OF_MONTH = /^(\d\d?)(?:st|nd|rd|th)?$/;
 const YEAR = /^20\d\d$/;
 
-function hasWordStarting(text, start) {
+export function hasWordStarting(text, start) {
   for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1)) {
     if (at === 0 || !IN_WORD.test(text[at - 1]) || !IN_WORD.test(start[0])) return true;
   }

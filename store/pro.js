@@ -1,9 +1,12 @@
 // Pro: asks the store, and caches its answer on this device.
 import pTimeout from 'p-timeout';
+import { createStore } from 'zustand/vanilla';
 
 const TIME_LIMIT = { milliseconds: 15_000 };
 
 export function createPro({ ledger, createBilling, clock }) {
+  /** `isPending` says that a purchase has waited for approval since the app was launched. */
+  const state = createStore(() => ({ isBusy: false, isPending: false }));
   const cached = () => ledger.state.getState().local.entitlement;
   let instance;
   // Made on first use, by when the cache has been read.
@@ -31,33 +34,55 @@ export function createPro({ ledger, createBilling, clock }) {
     }
   }
 
+  /** One question to the store at a time, whichever screen asks it. Any other gets `busy`. */
+  const singly =
+    (request) =>
+    async (...args) => {
+      if (state.getState().isBusy) return 'busy';
+      state.setState({ isBusy: true });
+      try {
+        return await request(...args);
+      } finally {
+        state.setState({ isBusy: false });
+      }
+    };
+
+  /** Resolves to success, cancelled, pending, failed or unreachable. */
+  async function buy(product) {
+    // An earlier purchase may have been approved since the store was last asked.
+    if (state.getState().isPending) {
+      await refresh();
+      if (cached()?.isPro && [product.type, 'lifetime'].includes(cached().productType))
+        return 'success';
+    }
+    // No time limit: the user may be typing a password.
+    const { status } = await billing()
+      .purchase(product.id)
+      .catch(() => ({ status: 'unreachable' }));
+    if (status === 'pending') state.setState({ isPending: true });
+    if (status === 'success') {
+      await cache({ isPro: true, productType: product.type, expiresAt: null });
+      refresh();
+    }
+    return status;
+  }
+
+  /** Resolves to restored, nothingToRestore or unreachable. */
+  async function restore() {
+    const active = await pTimeout(billing().restore(), TIME_LIMIT).catch(() => null);
+    if (!active) return 'unreachable';
+    if (active.length === 0) return 'nothingToRestore';
+    await cache(active.find(({ productType }) => productType === 'lifetime') ?? active[0]);
+    return 'restored';
+  }
+
   return {
+    state,
     refresh,
     products: () => pTimeout(billing().getProducts(), TIME_LIMIT),
     /** Present only on the test store. */
     switches: () => billing().switches,
-
-    /** Resolves to success, cancelled, pending, failed or unreachable. */
-    async buy(product) {
-      const { status } = await billing()
-        .purchase(product.id)
-        .catch(() => ({ status: 'unreachable' }));
-      if (status === 'success') {
-        await cache({ isPro: true, productType: product.type, expiresAt: null });
-        refresh();
-      }
-      return status;
-    },
-
-    /** Resolves to restored, nothingToRestore or unreachable. */
-    async restore() {
-      const active = await billing()
-        .restore()
-        .catch(() => null);
-      if (!active) return 'unreachable';
-      if (active.length === 0) return 'nothingToRestore';
-      await cache(active.find(({ productType }) => productType === 'lifetime') ?? active[0]);
-      return 'restored';
-    },
+    buy: singly(buy),
+    restore: singly(restore),
   };
 }

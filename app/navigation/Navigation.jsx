@@ -6,9 +6,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { palette } from '@/constants/palette';
 
 import { PeopleScreen } from '../people/PeopleScreen';
-import { Prefetch } from './Prefetch';
 import { PAGE_SCENES, rootScene } from './scenes';
-import { Entries, PersonDetail, Settings, SHEETS, Summaries, Timeline } from './screens';
+import { SCREENS } from './screens';
 import { TabBar } from './TabBar';
 import { WhenOpen } from './WhenOpen';
 
@@ -19,6 +18,7 @@ const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 const NO_HEADER = { headerShown: false };
 
+const SHEETS = ['Entry', 'PersonForm', 'Paywall', 'Export', 'Currency'];
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'fade',
@@ -35,24 +35,23 @@ const tabBar = (props) => (
 const FirstPage = (props) => (
   <WhenOpen>
     <PeopleScreen {...props} />
-    <Prefetch />
   </WhenOpen>
 );
 
 const PeopleStack = () => (
   <Stack.Navigator screenOptions={NO_HEADER} {...PAGE_SCENES}>
     <Stack.Screen name="People" component={FirstPage} />
-    <Stack.Screen name="PersonDetail" component={PersonDetail} />
-    <Stack.Screen name="Timeline" component={Timeline} />
+    <Stack.Screen name="PersonDetail" getComponent={SCREENS.PersonDetail} />
+    <Stack.Screen name="Timeline" getComponent={SCREENS.Timeline} />
   </Stack.Navigator>
 );
 
 const Tabs = () => (
   <Tab.Navigator screenOptions={NO_HEADER} {...PAGE_SCENES} tabBar={tabBar}>
     <Tab.Screen name="PeopleTab" component={PeopleStack} />
-    <Tab.Screen name="Entries" component={Entries} />
-    <Tab.Screen name="Summaries" component={Summaries} />
-    <Tab.Screen name="Settings" component={Settings} />
+    <Tab.Screen name="Entries" getComponent={SCREENS.Entries} />
+    <Tab.Screen name="Summaries" getComponent={SCREENS.Summaries} />
+    <Tab.Screen name="Settings" getComponent={SCREENS.Settings} />
   </Tab.Navigator>
 );
 
@@ -62,8 +61,8 @@ export function Navigation() {
       <Root.Navigator screenOptions={NO_HEADER} screenLayout={rootScene}>
         <Root.Screen name="Tabs" component={Tabs} />
         <Root.Group screenOptions={SHEET_OPTIONS}>
-          {Object.entries(SHEETS).map(([name, component]) => (
-            <Root.Screen key={name} name={name} component={component} />
+          {SHEETS.map((name) => (
+            <Root.Screen key={name} name={name} getComponent={SCREENS[name]} />
           ))}
         </Root.Group>
       </Root.Navigator>

@@ -1,16 +1,15 @@
-// Every screen but People, which is the first paint.
-import { lazyScreen } from './lazyScreen';
-
-export const PersonDetail = lazyScreen(() => import('../people/PersonDetailScreen'));
-export const Timeline = lazyScreen(() => import('../timeline/TimelineScreen'));
-export const Entries = lazyScreen(() => import('../entryList/EntriesScreen'));
-export const Summaries = lazyScreen(() => import('../summaries/SummariesScreen'));
-export const Settings = lazyScreen(() => import('../settings/SettingsScreen'));
-
-export const SHEETS = {
-  Entry: lazyScreen(() => import('../quickEntry/EntrySheet')),
-  PersonForm: lazyScreen(() => import('../people/PersonFormSheet')),
-  Paywall: lazyScreen(() => import('../pro/PaywallSheet')),
-  Export: lazyScreen(() => import('../summaries/ExportSheet')),
-  Currency: lazyScreen(() => import('../settings/CurrencySheet')),
+// Every screen but People. A phone's bundle holds them all, and evaluates each when it is first shown.
+export const SCREENS = {
+  PersonDetail: () => require('../people/PersonDetailScreen').default,
+  Timeline: () => require('../timeline/TimelineScreen').default,
+  Entries: () => require('../entryList/EntriesScreen').default,
+  Summaries: () => require('../summaries/SummariesScreen').default,
+  Settings: () => require('../settings/SettingsScreen').default,
+  Entry: () => require('../quickEntry/EntrySheet').default,
+  PersonForm: () => require('../people/PersonFormSheet').default,
+  Paywall: () => require('../pro/PaywallSheet').default,
+  Export: () => require('../summaries/ExportSheet').default,
+  Currency: () => require('../settings/CurrencySheet').default,
 };
+
+export const usePrefetch = () => {};

@@ -8,7 +8,6 @@ import { Page } from '@/components/page/Page';
 import { ReadOnlyBanner } from '@/components/ReadOnlyBanner';
 import { Hint } from '@/components/Text';
 import { TotalCard } from '@/components/TotalCard';
-import { Welcome } from '@/components/Welcome';
 import { colorsOf, palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
 import { useBalanceFormat, useDoubt } from '@/hooks/useBalances';
@@ -17,9 +16,11 @@ import { useWords } from '@/hooks/useWords';
 import { canAddPerson } from '@/ledger/access';
 import { owedTo } from '@/ledger/totals';
 
+import { usePrefetch } from '../navigation/screens';
 import { SyncBanners } from '../sync/SyncBanners';
 import { LatestEntries } from './LatestEntries';
 import { PersonCard } from './PersonCard';
+import { Welcome } from './Welcome';
 
 export function PeopleScreen({ navigation }) {
   const { t } = useWords();
@@ -28,6 +29,8 @@ export function PeopleScreen({ navigation }) {
   const book = useBook();
   const isPro = useIsPro();
   const [showsArchived, setShowsArchived] = useState(false);
+
+  usePrefetch();
 
   const add = () =>
     canAddPerson(book, isPro)
@@ -38,12 +41,7 @@ export function PeopleScreen({ navigation }) {
     return (
       <Page color={palette.welcome}>
         <ScrollView contentContainerStyle={shared.grow}>
-          <Welcome
-            title={t('people.empty')}
-            message={t('people.pitch')}
-            markSize={120}
-            style={shared.grow}
-          >
+          <Welcome title={t('people.empty')} message={t('people.pitch')}>
             <Button icon="add" label={t('people.add')} testID="add-person" onPress={add} />
             <SyncBanners />
           </Welcome>

@@ -1,4 +1,5 @@
 // The Paywall. Its `next` param is the `[screen, params]` that the user was on the way to.
+import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -6,17 +7,15 @@ import { Icon } from '@/components/Icon';
 import { Message } from '@/components/Message';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Hint, Text } from '@/components/Text';
-import { Welcome } from '@/components/Welcome';
 import { palette } from '@/constants/palette';
 import { shared } from '@/constants/styles';
-import { useNotify } from '@/hooks/useNotices';
-import { useProducts, usePurchases } from '@/hooks/usePurchases';
-import { useStores } from '@/hooks/useStores';
+import { useApprovalWatch, useProducts, usePurchases } from '@/hooks/usePurchases';
+import { useIsPro, usePlan, useStores } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 
 const BENEFITS = ['people', 'summaries', 'export'];
 
-function Products({ onBuy }) {
+function Products({ owned, onBuy }) {
   const { t } = useWords();
   const { products, reload } = useProducts();
   if (products === undefined)
@@ -31,38 +30,49 @@ function Products({ onBuy }) {
   }
   if (products.length === 0)
     return <Message kind="info" testID="store-trouble" text={t('pro.closed')} />;
-  return products.map((product) => (
-    <View key={product.id} style={shared.lines}>
-      <Button
-        label={t(`pro.buy.${product.type}`, { price: product.localizedPrice })}
-        testID={`buy-${product.type}`}
-        onPress={() => onBuy(product)}
-      />
-      <Hint style={shared.centred}>
-        {[
-          product.introOffer && t('pro.intro', { offer: product.introOffer }),
-          t(`pro.terms.${product.type}`),
-        ]
-          .filter(Boolean)
-          .join(' ')}
-      </Hint>
-    </View>
-  ));
+  return products
+    .filter(({ type }) => type !== owned)
+    .map((product) => (
+      <View key={product.id} style={shared.lines}>
+        <Button
+          label={t(`pro.buy.${product.type}`, { price: product.localizedPrice })}
+          testID={`buy-${product.type}`}
+          onPress={() => onBuy(product)}
+        />
+        <Hint style={shared.centred}>
+          {[
+            product.introOffer && t('pro.intro', { offer: product.introOffer }),
+            t(`pro.terms.${product.type}`),
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        </Hint>
+      </View>
+    ));
 }
 
 export default function PaywallSheet({ navigation, route }) {
   const { t } = useWords();
   const { pro } = useStores();
-  const notify = useNotify();
   const next = route.params?.next;
+  const plan = usePlan();
+  const [openedWith] = useState(plan);
   const close = () => navigation.goBack();
-  const { message, buy, restore } = usePurchases((outcome) => {
-    notify(outcome);
+
+  function moveOn() {
     // The user may have closed the sheet while the store was answering.
     if (!navigation.isFocused()) return;
     if (next) navigation.replace(...next);
     else close();
-  });
+  }
+  const { message, buy, restore } = usePurchases(moveOn);
+  // Pro can also arrive by itself: an approval, a purchase begun earlier, or the network's return.
+  useApprovalWatch();
+  const hasGained = useIsPro() && plan !== openedWith;
+  const onGained = useEffectEvent(moveOn);
+  useEffect(() => {
+    if (hasGained) onGained();
+  }, [hasGained]);
 
   return (
     <Sheet
@@ -75,22 +85,30 @@ export default function PaywallSheet({ navigation, route }) {
         </>
       }
     >
-      <Welcome
-        title={t('pro.headline')}
-        message={t('pro.freeStays')}
-        markSize={48}
-        style={styles.header}
-      />
-      {BENEFITS.map((benefit) => (
-        <View key={benefit} style={shared.row}>
-          <Icon name="checkmark" color={palette.action} />
-          <Text>{t(`pro.benefit.${benefit}`)}</Text>
-        </View>
-      ))}
+      <View style={styles.offer}>
+        <Text kind="strong" role="heading" aria-level={2}>
+          {t('pro.headline')}
+        </Text>
+        {BENEFITS.map((benefit) => (
+          <View key={benefit} style={shared.row}>
+            <Icon name="checkmark" size={18} color={palette.header} />
+            <Text kind="small">{t(`pro.benefit.${benefit}`)}</Text>
+          </View>
+        ))}
+      </View>
+      {plan === 'unconfirmed' ? (
+        <Message kind="info" testID="store-trouble" text={t('pro.status.unconfirmed')} />
+      ) : (
+        <Products owned={plan} onBuy={buy} />
+      )}
+      <Hint style={shared.centred}>
+        {t(plan === 'monthly' ? 'pro.cancelMonthly' : 'pro.freeStays')}
+      </Hint>
       {pro.switches() && <Message kind="info" text={t('pro.testStore')} />}
-      <Products onBuy={buy} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 4, padding: 16, borderRadius: 16 } });
+const styles = StyleSheet.create({
+  offer: { gap: 6, padding: 16, borderRadius: 16, backgroundColor: palette.welcome },
+});

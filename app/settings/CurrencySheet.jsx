@@ -1,5 +1,4 @@
 // Picks the currency from a search box over a list.
-import { data as ISO_CURRENCIES } from 'currency-codes';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -12,20 +11,8 @@ import { shared } from '@/constants/styles';
 import { useAction } from '@/hooks/useAction';
 import { useCurrency } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { compare } from '@/ledger/book';
 import { chooseSetting } from '@/ledger/changes';
-import { fold } from '@/ledger/text';
-
-// ISO 4217 also lists metals, funds and test codes, which belong to no country. XCG is newer than
-// the package's copy of it.
-const CURRENCIES = [
-  ...ISO_CURRENCIES.filter(({ countries }) => !/^Zz\d/i.test(countries[0])),
-  { code: 'XCG', currency: 'Caribbean Guilder', countries: ['Curaçao', 'Sint Maarten'] },
-].map(({ code, currency, countries }) => ({
-  code,
-  label: `${code} · ${currency}`,
-  words: fold([code, currency, ...countries].join(' ')),
-}));
+import { findCurrencies } from '@/locales/currencies';
 
 export default function CurrencySheet({ navigation }) {
   const { t } = useWords();
@@ -38,11 +25,7 @@ export default function CurrencySheet({ navigation }) {
       notice: () => t('notice.currency', { code }),
       isFinal: true,
     }));
-  const sought = fold(query.trim());
-  const rank = ({ code }) => (fold(code) === sought ? 0 : code === current ? 1 : 2);
-  const found = CURRENCIES.filter(({ words }) => words.includes(sought)).sort(
-    (a, b) => rank(a) - rank(b) || compare(a.code, b.code),
-  );
+  const found = findCurrencies(query, current);
 
   return (
     <Sheet tall title={t('settings.currency')} onClose={() => navigation.goBack()}>

@@ -6,27 +6,23 @@ import { Message } from '@/components/Message';
 import { Hint } from '@/components/Text';
 import { useNotify } from '@/hooks/useNotices';
 import { usePurchases } from '@/hooks/usePurchases';
-import { useIsPro, useLedger, useToday } from '@/hooks/useStores';
+import { useIsPro, usePlan, useToday } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { periodAround } from '@/ledger/days';
 import { openSubscriptionPage } from '@/services/billing/subscriptionPage';
 
 import { Section } from './Section';
 
-function statusOf(isPro, entitlement) {
-  if (isPro) return entitlement.productType;
-  if (entitlement?.isPro) return 'unconfirmed';
-  return entitlement?.productType === 'monthly' ? 'expired' : 'free';
-}
+const OFFERS = { free: 'pro.see', expired: 'pro.see', monthly: 'pro.toLifetime' };
 
 export function ProSection() {
   const navigation = useNavigation();
   const { t } = useWords();
   const isPro = useIsPro();
   const today = useToday();
-  const entitlement = useLedger((state) => state.local.entitlement);
+  const plan = usePlan();
   const notify = useNotify();
-  const { message, restore } = usePurchases(notify);
+  const { message, restore } = usePurchases();
 
   function openExport() {
     const next = ['Export', periodAround(today, 'year')];
@@ -36,11 +32,11 @@ export function ProSection() {
 
   return (
     <Section title={t('pro.title')}>
-      <Hint testID="pro-status">{t(`pro.status.${statusOf(isPro, entitlement)}`)}</Hint>
-      {!isPro && (
+      <Hint testID="pro-status">{t(`pro.status.${plan}`)}</Hint>
+      {plan in OFFERS && (
         <Button
           pill
-          label={t('pro.see')}
+          label={t(OFFERS[plan])}
           testID="see-pro"
           onPress={() => navigation.navigate('Paywall')}
         />

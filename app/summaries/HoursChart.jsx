@@ -1,6 +1,6 @@
-// Hours as bars, with labelled axes and the same figures in words.
+// Hours as bars, with labelled axes and the same figures in words for a screen reader.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Hint, Text } from '@/components/Text';
@@ -38,42 +38,42 @@ export function HoursChart({ unit, bars }) {
   return (
     <View style={shared.lines} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Text kind="strong">{t(`summaries.chart.${unit}`)}</Text>
-      <Svg aria-hidden width="100%" height={PLOT.top + PLOT.height + PLOT.below}>
-        {STEPS.map((step) => {
-          const y = yOf(step * stepMinutes);
-          return (
-            <G key={step}>
-              <Line x1={PLOT.left} x2="100%" y1={y} y2={y} stroke={palette.rule} />
-              <AxisLabel x={PLOT.left - 6} y={y + 4} textAnchor="end">
-                {format.length(step * stepMinutes)}
+      <View
+        accessible
+        role="img"
+        testID="chart"
+        aria-label={inWords.join(', ') || t('summaries.empty')}
+      >
+        <Svg aria-hidden width="100%" height={PLOT.top + PLOT.height + PLOT.below}>
+          {STEPS.map((step) => {
+            const y = yOf(step * stepMinutes);
+            return (
+              <G key={step}>
+                <Line x1={PLOT.left} x2="100%" y1={y} y2={y} stroke={palette.rule} />
+                <AxisLabel x={PLOT.left - 6} y={y + 4} textAnchor="end">
+                  {format.length(step * stepMinutes)}
+                </AxisLabel>
+              </G>
+            );
+          })}
+          {bars.map(({ day, minutes }, index) => (
+            <G key={day}>
+              <Rect
+                x={PLOT.left + slot * (index + 0.15)}
+                y={yOf(minutes)}
+                width={slot * 0.7}
+                height={yOf(0) - yOf(minutes)}
+                rx={2}
+                fill={palette.pay}
+              />
+              <AxisLabel x={PLOT.left + slot * (index + 0.5)} y={yOf(0) + 18} textAnchor="middle">
+                {labelOf(day, index)}
               </AxisLabel>
             </G>
-          );
-        })}
-        {bars.map(({ day, minutes }, index) => (
-          <G key={day}>
-            <Rect
-              x={PLOT.left + slot * (index + 0.15)}
-              y={yOf(minutes)}
-              width={slot * 0.7}
-              height={yOf(0) - yOf(minutes)}
-              rx={2}
-              fill={palette.pay}
-            />
-            <AxisLabel x={PLOT.left + slot * (index + 0.5)} y={yOf(0) + 18} textAnchor="middle">
-              {labelOf(day, index)}
-            </AxisLabel>
-          </G>
-        ))}
-      </Svg>
-      <View testID="chart-text" style={styles.words}>
-        {inWords.map((text) => (
-          <Hint key={text}>{text}</Hint>
-        ))}
-        {inWords.length === 0 && <Hint>{t('summaries.empty')}</Hint>}
+          ))}
+        </Svg>
       </View>
+      {inWords.length === 0 && <Hint>{t('summaries.empty')}</Hint>}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ words: { ...shared.wrap, columnGap: 20, rowGap: 2 } });

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { palette } from '@/constants/palette';
+import { usePlan } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
 import { daysFrom } from '@/ledger/days';
 import { amountFor } from '@/ledger/money';
@@ -23,6 +24,8 @@ const EXAMPLE = daysFrom('2024-01-01', 7).map((day, index) => ({
 export function LockedSummaries() {
   const navigation = useNavigation();
   const { t } = useWords();
+  if (usePlan() === 'unconfirmed')
+    return <Banner text={t('pro.status.unconfirmed')} testID="locked-preview" />;
   return (
     <>
       <Banner text={t('summaries.locked')} testID="locked-preview">

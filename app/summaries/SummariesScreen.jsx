@@ -15,7 +15,7 @@ import { useIsWithheld } from '@/hooks/useBalances';
 import { useNames } from '@/hooks/useNames';
 import { useBook, useIsPro, useToday, useWeekStart } from '@/hooks/useStores';
 import { useWords } from '@/hooks/useWords';
-import { addDays, periodAround } from '@/ledger/days';
+import { addDays, EARLIEST_DAY, lastLoggableDay, periodAround } from '@/ledger/days';
 import { summarise } from '@/ledger/summary';
 
 import { HoursChart } from './HoursChart';
@@ -27,6 +27,8 @@ const UNITS = ['week', 'month', 'year'];
 function Summary({ unit, from, to, onUnit, onDay }) {
   const { t, format } = useWords();
   const book = useBook();
+  const today = useToday();
+  const weekStart = useWeekStart();
   const { totals, people, bars } = useMemo(
     () => summarise(book, unit, { from, to }),
     [book, unit, from, to],
@@ -38,6 +40,13 @@ function Summary({ unit, from, to, onUnit, onDay }) {
       ? format.dayRange(from, to)
       : format.dayAs(unit === 'month' ? 'monthWithYear' : 'year', from);
   useAnnouncement(title);
+
+  // Back at the present period, the page follows today again, so that Week is this week.
+  function step(count) {
+    const next = periodAround(addDays(count < 0 ? from : to, count), unit, weekStart);
+    onDay(next.from <= today && today <= next.to ? null : [next.from, EARLIEST_DAY].sort().at(-1));
+  }
+
   return (
     <>
       <ChipGroup
@@ -50,7 +59,12 @@ function Summary({ unit, from, to, onUnit, onDay }) {
         value={unit}
         onChange={onUnit}
       />
-      <Stepper unit={unit} onStep={(step) => onDay(addDays(step < 0 ? from : to, step))}>
+      <Stepper
+        unit={unit}
+        isFirst={from <= EARLIEST_DAY}
+        isLast={to >= lastLoggableDay(today)}
+        onStep={step}
+      >
         <Text kind="strong" role="status" testID="period-title" style={shared.centred}>
           {title}
         </Text>
@@ -61,7 +75,6 @@ function Summary({ unit, from, to, onUnit, onDay }) {
         color={palette.total}
         testID="summary"
       />
-      <HoursChart unit={unit} bars={bars} />
       {people.map(({ person, totals }) => (
         <SummaryCard
           key={person.id}
@@ -71,6 +84,7 @@ function Summary({ unit, from, to, onUnit, onDay }) {
           testID="summary-person"
         />
       ))}
+      <HoursChart unit={unit} bars={bars} />
     </>
   );
 }

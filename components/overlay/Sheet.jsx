@@ -5,7 +5,7 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '@/constants/palette';
-import { shared, TARGET_SIZE } from '@/constants/styles';
+import { shared, TARGET_SIZE, WIDEST_PAGE } from '@/constants/styles';
 import { useWords } from '@/hooks/useWords';
 
 import { IconButton } from '../Button';
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 560,
+    maxWidth: WIDEST_PAGE,
     alignSelf: 'center',
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,

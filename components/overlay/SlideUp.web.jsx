@@ -9,7 +9,13 @@ export function SlideUp({ style, children }) {
 
 const styles = StyleSheet.create({
   slide: {
-    animationKeyframes: [{ from: { transform: 'translateY(400px)' } }],
+    // A click that began on a moving control would end beside it, and be lost.
+    animationKeyframes: [
+      {
+        from: { transform: 'translateY(400px)', pointerEvents: 'none' },
+        to: { pointerEvents: 'none' },
+      },
+    ],
     animationDuration: '220ms',
     animationTimingFunction: 'ease-out',
   },

@@ -1,6 +1,6 @@
 // A full page: clear of the status bar, with a title and, below the top of a tab, a way back.
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '@/constants/palette';
@@ -11,9 +11,8 @@ import { IconButton } from '../Button';
 import { Heading } from '../Text';
 import { useIsUndrawn } from './useIsUndrawn';
 
-// The header does not scroll, so a long name in it must leave the page its room.
-const LONG_TITLE = 16;
-const COMPACT_TITLE = { kind: 'label', maxFontSizeMultiplier: 1 };
+// A long name is set in body size, and past a few lines it scrolls, to leave the page its room.
+const LONG_TITLE = 24;
 
 export function Page({ title, titleColor, hasBack, action, color = palette.page, children }) {
   const { t } = useWords();
@@ -38,14 +37,15 @@ export function Page({ title, titleColor, hasBack, action, color = palette.page,
               onPress={() => navigation.goBack()}
             />
           )}
-          <Heading
-            testID="page-title"
-            color={titleColor}
-            style={shared.fill}
-            {...(title.length > LONG_TITLE && COMPACT_TITLE)}
-          >
-            {title}
-          </Heading>
+          <ScrollView tabIndex={title.length > LONG_TITLE ? 0 : undefined} style={styles.title}>
+            <Heading
+              testID="page-title"
+              kind={title.length > LONG_TITLE ? 'strong' : 'title'}
+              color={titleColor}
+            >
+              {title}
+            </Heading>
+          </ScrollView>
           {action}
         </View>
       )}
@@ -59,6 +59,7 @@ export const ActionBar = ({ children }) => <View style={styles.bar}>{children}</
 
 const styles = StyleSheet.create({
   header: { ...shared.row, minHeight: 60, paddingVertical: 4, paddingHorizontal: PAGE_PADDING },
+  title: { flex: 1, maxHeight: 100 },
   withBack: { gap: 0, paddingLeft: 4 },
   bar: {
     gap: 4,

@@ -7,7 +7,7 @@ import { EXTREME, ORDINARY, tour } from './tour';
 
 /** Doubles text as a phone's largest setting would, up to the app's limit of 32 points. */
 function doubleText() {
-  const fixed = '[role=tab], [data-testid=timeline-block], [data-testid=page-title], svg';
+  const fixed = '[role=tab], [data-testid=timeline-block], svg';
   for (const node of document.querySelectorAll('[dir=auto]:not([aria-hidden]), input, textarea')) {
     if (node.closest(fixed) || node.dataset.doubled) continue;
     node.style.fontSize = `${Math.min(32, 2 * parseFloat(getComputedStyle(node).fontSize))}px`;

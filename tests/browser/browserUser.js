@@ -48,6 +48,7 @@ export async function openApp(page, { records = [], local, now = NOW } = {}) {
     sees: (id, text = '') => expect(find(id, text)).toBeVisible(),
     reads: (id, text) => expect(find(id)).toHaveText(text),
     isTicked: (id, text, state) => expect(find(id, text)).toHaveAttribute('aria-checked', state),
+    isDisabled: (id) => expect(find(id)).toBeDisabled(),
     counts: (id, count, text) =>
       expect(page.getByTestId(id).filter({ hasText: text })).toHaveCount(count),
     /** All the text and labels on show. */

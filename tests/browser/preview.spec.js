@@ -64,6 +64,12 @@ test('a double click saves once, and its second half lands on nothing', async ({
   await expect(page.getByTestId('tab-people')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('in a desktop window the app is a column as wide as a phone', async ({ page }) => {
+  await page.setViewportSize({ width: 1366, height: 768 });
+  await openApp(page, { records });
+  expect(await page.getByTestId('person-card').boundingBox()).toMatchObject({ x: 459, width: 448 });
+});
+
 test('a second tab waits, says why, and carries on when the first closes', async ({
   page,
   context,

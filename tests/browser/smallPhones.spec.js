@@ -68,3 +68,10 @@ test('a long note on a person is cut short until it is tapped', async ({ page })
   await user.tap('person-note-text');
   await expect.poll(height).toBeGreaterThan(100);
 });
+
+test('the Paywall has both prices in view', async ({ page }) => {
+  const user = await openApp(page, { records: [ana] });
+  await user.tap('add-person');
+  for (const id of ['buy-monthly', 'buy-lifetime'])
+    await expect(page.getByTestId(id)).toBeInViewport(WHOLE);
+});

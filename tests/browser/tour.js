@@ -94,7 +94,7 @@ export async function tour(page, records, look) {
   await stop('paid-lock', 'paid-lock', 'filter-paid', 'entry-row');
   await stop('paid-again', 'confirm', 'unpay-and-edit', 'entry-longer', 'entry-save');
   await dismiss('confirm');
-  await stop('summaries', 'chart-text', 'dismiss-notice', 'tab-summaries');
+  await stop('summaries', 'chart', 'dismiss-notice', 'tab-summaries');
   await stop('export', 'export-share', 'period-year', 'open-export');
   await stop('settings', 'pro-status', 'close', 'tab-settings');
   await stop('currency', 'currency-search', 'open-currency');

@@ -187,7 +187,7 @@ export const paying = [
         ['tab-settings', 'switch-lifetime'],
         ['switch-lifetime', 'pro-status'],
         ['tab-summaries', 'period-year'],
-        ['period-year', 'chart-text'],
+        ['period-year', 'chart'],
         ['open-export', 'export-share'],
       ];
       for (const [control, landmark] of stops) {

@@ -43,10 +43,48 @@ export const pro = [
       await user.sees('pro-status', 'Pro is active');
       await user.comeBackAt(NOW + 8 * DAY_MS);
       await user.sees('pro-status', 'not been reached for 7 days');
+      await user.tap('tab-summaries');
+      await user.sees('locked-preview', 'Go online');
+      await user.counts('open-paywall', 0);
+      await user.tap('tab-settings');
       await user.tap('switch-unreachable');
       await user.sees('pro-status', 'Pro is active');
       await user.tap('switch-expired');
       await user.sees('pro-status', 'has ended');
+    },
+  },
+  {
+    name: 'a failed restore is forgotten after a purchase, and monthly can become lifetime',
+    async run(user) {
+      await user.tap('tab-settings');
+      await user.tap('restore-purchases');
+      await user.sees('purchase-message', 'no purchase to restore');
+      await buyWith(user);
+      await user.sees('pro-status', 'monthly');
+      await user.counts('purchase-message', 0);
+      await user.tap('see-pro', 'Switch to lifetime');
+      await user.sees('buy-lifetime');
+      await user.counts('buy-monthly', 0);
+      await user.tap('buy-lifetime');
+      await user.sees('pro-status', 'for life');
+      await user.counts('restore', 0);
+    },
+  },
+  {
+    name: 'Summaries come back to this week, put people before the chart, and stop at 2000',
+    local: PRO,
+    records: [ana, entry(ana, TODAY, 60)],
+    async run(user, expect) {
+      await user.tap('tab-summaries');
+      for (const id of ['previous-month', 'next-month', 'period-week']) await user.tap(id);
+      await user.reads('summary-earned', '$25.00');
+      expect(await user.everything()).toMatch(/Total\s*Hours.*Ana\s*Hours.*Hours per day/s);
+      await user.tap('period-year');
+      await user.comeBackAt(Date.parse('2000-06-17T18:00:00-04:00'));
+      await user.restart();
+      await user.tap('tab-summaries');
+      await user.tap('period-year');
+      await user.isDisabled('previous-year');
     },
   },
   {

@@ -4,6 +4,7 @@ import { amountFor, plainDecimal, readRate } from '@/ledger/money';
 import { attempt } from '@/ledger/refusal';
 import { readName, readNote } from '@/ledger/text';
 import { totalsOf } from '@/ledger/totals';
+import { findCurrencies } from '@/locales/currencies';
 import { createFormats } from '@/locales/formats';
 import { i18n } from '@/locales/i18n';
 
@@ -152,3 +153,18 @@ test.each(['\u200b', '\u3164 \u2800', '\u200d\ufe0f', '\u0301', '\u{e0041}'])(
     expect(refusalOf(() => readName(name))).toBe('nameMissing');
   },
 );
+
+test.each(
+  Object.entries({
+    euro: 'EUR',
+    uk: 'GBP',
+    usa: 'USD',
+    '€': 'EUR',
+    dollar: 'USD',
+    sek: 'SEK',
+    caribbean: 'XCD',
+    '': 'NOK',
+  }),
+)('a search for the currency %j finds %s first', (query, code) => {
+  expect(findCurrencies(query, 'NOK')[0].code).toBe(code);
+});

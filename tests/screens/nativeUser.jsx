@@ -153,6 +153,7 @@ export async function openApp({ records = [], local, now = NOW, fault, harm, ...
       ),
     isTicked: async (id, text, state) =>
       expect((await find(id, text)).props.accessibilityState.checked).toBe(state),
+    isDisabled: async (id) => expect((await find(id)).props.accessibilityState.disabled).toBe(true),
     counts: (id, count, text) => until(() => expect(inSight(id, text).length).toBe(count)),
     async everything() {
       const labels = view.root

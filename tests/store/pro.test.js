@@ -75,3 +75,13 @@ test('restoring prefers a lifetime purchase', async () => {
   expect(await pro.restore()).toBe('restored');
   expect(state().local.entitlement.productType).toBe('lifetime');
 });
+
+test('a restore that hangs ends after 15 seconds, and Buy works again', async () => {
+  const { pro } = await proWith({ restore: () => new Promise(() => {}) });
+  jest.useFakeTimers();
+  const restoring = pro.restore();
+  expect(await pro.buy(LIFETIME)).toBe('busy');
+  await jest.advanceTimersByTimeAsync(15_000);
+  jest.useRealTimers();
+  expect([await restoring, await pro.buy(LIFETIME)]).toEqual(['unreachable', 'failed']);
+});

@@ -3,6 +3,7 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
+/** Gives a navigator's `getComponent`. */
 export function lazyScreen(load) {
   let loaded;
   const prefetch = async () => (loaded = await load());
@@ -16,5 +17,5 @@ export function lazyScreen(load) {
     return module ? <module.default {...props} /> : null;
   }
 
-  return Object.assign(Screen, { prefetch });
+  return Object.assign(() => Screen, { prefetch });
 }
