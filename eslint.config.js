@@ -108,7 +108,7 @@ module.exports = defineConfig([
   },
   { ...i18next.configs['flat/recommended'], files: ['app/**/*.jsx', 'components/**/*.jsx'] },
   {
-    files: ['tests/**', 'bench/**', 'plugins/**', 'scripts/**', '*.config.js'],
+    files: ['tests/**', 'bench/**', 'plugins/**', '*.config.js', 'metro.*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);

@@ -1,5 +1,9 @@
-// Holds back whatever shows records until they have been read.
+// Holds back whatever shows records until they and the fonts have been read.
 import { useLedger } from '@/hooks/useStores';
 
-export const WhenOpen = ({ children }) =>
-  useLedger((state) => state.status === 'ready') && children;
+import { useAreFontsSettled } from '../root/fonts';
+
+export function WhenOpen({ children }) {
+  const isRead = useLedger((state) => state.status === 'ready');
+  return useAreFontsSettled() && isRead && children;
+}

@@ -1,5 +1,5 @@
 // The People tab: what is owed, a card for each person and the latest entries, or the welcome.
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -30,6 +30,8 @@ export function PeopleScreen({ navigation }) {
   const isPro = useIsPro();
   const [showsArchived, setShowsArchived] = useState(false);
 
+  // What is owed is painted first, and the rows under it straight after.
+  const isSettled = useDeferredValue(true, false);
   usePrefetch();
 
   const add = () =>
@@ -109,7 +111,7 @@ export function PeopleScreen({ navigation }) {
           />
         )}
         {showsArchived && archived.map(card)}
-        <LatestEntries />
+        {isSettled && <LatestEntries />}
       </ScrollView>
     </Page>
   );

@@ -16,7 +16,7 @@ const keyOf = (row) => row.id;
 const typeOf = (row) => (row.entries ? 'week' : 'entry');
 // FlashList would hold the old top row in place, and so hide a new entry above it.
 const KEEP_OFFSET = { disabled: true };
-// A screenful in one pass: each pass costs a layout.
+// A screenful in fewer passes, each of which costs a layout. FlashList has no other prop for it.
 const FIRST_DRAW = { initialDrawBatchSize: 7 };
 
 /** `list` is from `useReviewRows`. `bar` is shown at the foot when not selecting. */

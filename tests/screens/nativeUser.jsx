@@ -10,6 +10,7 @@ import { randomUUID } from 'node:crypto';
 import { AccessibilityInfo, AppState, Platform, Share } from 'react-native';
 
 import { App } from '@/app/App';
+import { loadFonts } from '@/app/root/fonts';
 import { createBilling } from '@/services/billing';
 import { reportCrash } from '@/services/crashReports';
 import { isOnline } from '@/services/network';
@@ -76,6 +77,7 @@ export async function openApp({ records = [], local, now = NOW, fault, harm, ...
       region: deviceRegion(),
       ...services,
     });
+    await loadFonts();
     view = render(<App stores={user.stores} />);
     await act(user.stores.ledger.open);
     await settle();
