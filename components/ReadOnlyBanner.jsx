@@ -11,8 +11,10 @@ import { Button } from './Button';
 export function ReadOnlyBanner() {
   const { t } = useWords();
   const [first] = usePeople();
-  const name = useNames()[first.id];
+  const name = useNames()[first?.id];
   const navigation = useNavigation();
+  // Another device may have deleted everyone while a sheet was open.
+  if (!first) return null;
   return (
     <Banner
       text={t(first.archived ? 'people.readOnlyArchived' : 'people.readOnlyWhy', { name })}

@@ -1,5 +1,5 @@
 // The values of Quick entry: what they open with, how they are changed, and what they add up to.
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { readEntryValues, suggestionFor } from '@/ledger/entryInput';
 import { fieldsOf } from '@/ledger/shiftFields';
@@ -45,11 +45,8 @@ export function useEntryForm(opened, preset) {
       readEntryValues(values, suggestionFor(values, context), context).refusals,
   });
   const { values, set } = form;
-  const { personId, date, dates, own } = values;
-  const suggestion = useMemo(
-    () => suggestionFor({ personId, date }, { book, openedAt, original }),
-    [personId, date, book, openedAt, original],
-  );
+  const { dates, own } = values;
+  const suggestion = suggestionFor(values, context);
 
   const setAll = (typed) => set({ typed, own: {} });
   const setOwn = (row, fields) => set({ own: { ...own, [row.key]: fields } });

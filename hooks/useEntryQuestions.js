@@ -32,9 +32,7 @@ export function useEntryQuestions(original) {
         kept: format.rate(kept),
         current: format.rate(current),
       }),
-      choices: prefersCurrentRate(book, { ...draft, status: original.status })
-        ? choices
-        : choices.reverse(),
+      choices: prefersCurrentRate(book, original, draft) ? choices : choices.reverse(),
     });
   }
 

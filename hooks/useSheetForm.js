@@ -25,7 +25,7 @@ export function useSheetForm({ defaultValues, refusalsOf }) {
     },
   });
   const values = useWatch({ control: form.control });
-  const { dirtyFields, isDirty, isSubmitted, submitCount } = form.formState;
+  const { isDirty, isSubmitted, submitCount } = form.formState;
   // Each press of Save brings the first error into view again.
   const errors = Object.entries(form.formState.errors).map(([name, { message }], index) => [
     name,
@@ -53,7 +53,10 @@ export function useSheetForm({ defaultValues, refusalsOf }) {
 
     /** Gives the untouched fields new values, and keeps what was typed in the others. */
     rebase(defaults) {
-      const typed = Object.keys(dirtyFields).map((name) => [name, values[name]]);
+      const before = form.formState.defaultValues;
+      const typed = Object.entries(values).filter(
+        ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
+      );
       form.reset(defaults);
       set(Object.fromEntries(typed));
     },

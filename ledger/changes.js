@@ -82,7 +82,8 @@ export const deletePerson =
 export const logShifts =
   ({ personId, shifts, rateCents, note, status = 'unpaid' }) =>
   (book, context) => {
-    const rate = checkRate(rateCents ?? livingPerson(book, personId).rateCents);
+    const person = livingPerson(book, personId);
+    const rate = checkRate(rateCents ?? person.rateCents);
     return shifts.map(({ date, shift }) => ({
       ...newRecord(context),
       ...draftEntry({ personId, date, shift, rateCents: rate }, context.present),

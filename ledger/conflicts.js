@@ -6,7 +6,7 @@
 // Records do not say which version they were made from, so a deliberate change elsewhere to
 // something paid or corrected here is told too.
 import { isLive } from './book';
-import { kindOf } from './records';
+import { kindOf, nextStamp } from './records';
 
 const hasStatus = (record, status) => record?.status === status && !record.deleted;
 
@@ -22,12 +22,21 @@ export function correctedAfter({ records, local }, saving) {
   return ids.length > 0 ? [...new Set([...earlier, ...ids])] : undefined;
 }
 
+/**
+ * A first download replays history, in which nothing happened behind this user's back. That ends
+ * with the first change made here, or else as the download begins.
+ */
+function endOfHistory({ records, unsent, local }, now) {
+  if (local.historyBefore || local.lastSyncAt) return local.historyBefore ?? '';
+  return [...unsent]
+    .map((id) => records.get(id).updatedAt)
+    .reduce((first, stamp) => (stamp < first ? stamp : first), nextStamp(null, now));
+}
+
 /** Each version that loses in this pull, as `{ loser, winner, held }`. */
 function lossesIn(stored, pulled, finalOf, wasSentFromHere) {
   return pulled.flatMap((version) => {
     const [held, winner] = [stored.records.get(version.id), finalOf(version.id)];
-    // A first download replays history, in which nothing happened behind this user's back.
-    if (winner.updatedAt < (stored.local.historyBefore ?? '')) return [];
     return [held, !wasSentFromHere(version) && version]
       .filter((loser) => loser && loser !== winner)
       .map((loser) => ({ loser, winner, held }));
@@ -54,14 +63,17 @@ const withLatest = (listed = [], added) => [
 ];
 
 /**
- * The patch of `local` for a pull. `origin.wasSentFromHere(version)` tells this device's own pushes
+ * The patch of `local` for a pull at `origin.now`. `origin.wasSentFromHere(version)` tells this device's own pushes
  * when they come back, and `origin.cameByPull(record)` a held record known to be another device's.
  */
 export function noticesAfterPull(stored, pulled, finalOf, origin) {
   const { local } = stored;
-  const losses = lossesIn(stored, pulled, finalOf, origin.wasSentFromHere);
+  const historyBefore = endOfHistory(stored, origin.now);
+  const losses = lossesIn(stored, pulled, finalOf, origin.wasSentFromHere).filter(
+    ({ winner }) => winner.updatedAt >= historyBefore,
+  );
   const corrected = new Set(local.corrected);
-  const patch = {};
+  const patch = historyBefore && !local.historyBefore ? { historyBefore } : {};
 
   const listed = local.unpaidBySync ?? [];
   const unpaid = [

@@ -1,7 +1,6 @@
 // Whether the records here are the whole history, and so whether a balance can be trusted.
 // `local.download` is `partial` while they are known to be only part of it, and `accepted` once the
 // user has chosen to go on with that.
-import { nextStamp } from './records';
 
 export const isWithheld = (local) => local.download === 'partial';
 
@@ -18,20 +17,11 @@ export function doubtOf(local, { phase, progress }) {
 }
 
 /** The patch of `local` that is saved with a batch of files. `hasNews` says that it changed records. */
-export function downloadAfter(
-  { records, unsent, local },
-  { left, unusable, newer },
-  { hasNews, now },
-) {
+export function downloadAfter(local, { left, unusable, newer }, hasNews) {
   const patch = {};
   // Until something is taken in, the records are still those of the last whole download.
   if (left > 0 && !local.download && (hasNews || !local.lastSyncAt)) patch.download = 'partial';
   if (left === 0 && local.download) patch.download = null;
   if (unusable + newer !== skippedCount(local)) patch.skippedFiles = { unusable, newer };
-  if (!local.lastSyncAt && !local.historyBefore) {
-    patch.historyBefore = [...unsent]
-      .map((id) => records.get(id).updatedAt)
-      .reduce((first, stamp) => (stamp < first ? stamp : first), nextStamp(null, now));
-  }
   return patch;
 }

@@ -4,18 +4,20 @@
 // suggestion: `date`, `typed` (the fields of one shift for all days) and `rate`. With `several`,
 // `dates` are the days ticked, and `own` holds, by key, the rows changed singly or (null) left out.
 import { personIn } from './book';
-import { checkLoggableDay, isDay } from './days';
+import { addDays, checkLoggableDay, isDay } from './days';
 import { draftEntry } from './drafts';
 import { readRate } from './money';
 import { attempt, Refusal } from './refusal';
 import { fieldsOf, offeredFields, readShift } from './shiftFields';
-import { shiftsToLog, suggestNow, suggestOn } from './suggestions';
+import { meansLastNight, shiftsToLog, suggestNow, suggestOn } from './suggestions';
 import { readNote } from './text';
 
 const usualFields = (usual) => (usual ? offeredFields(usual.entry) : fieldsOf());
 
 /** `openedAt` is the present as the form opened, so that its day stays put over midnight. */
-export function suggestionFor({ personId, date }, { book, openedAt, original }) {
+export function suggestionFor({ personId, date: picked, typed }, { book, openedAt, original }) {
+  const isLastNight = typed?.mode === 'times' && meansLastNight(typed, openedAt);
+  const date = picked ?? (isLastNight ? addDays(openedAt.today, -1) : null);
   if (date === null) return suggestNow(book, personId, openedAt);
   if (!isDay(date)) return { date, logged: [] };
   const { usual, logged } = suggestOn(book, personId, date);

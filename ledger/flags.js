@@ -60,9 +60,14 @@ export function entriesToReprice(book, entries) {
   return flagged.length > 0 ? flagged : differing;
 }
 
-/** Whether an edit should offer the current rate ahead of the entry's own. */
-export const prefersCurrentRate = (book, entry) =>
-  entry.status !== 'paid' && isAtOddRate(book, entry);
+/**
+ * Whether an edit of `entry` into `draft` should offer the current rate ahead of the entry's own.
+ * An entry that had its person's plain rate is moved to another's: the old one was never chosen.
+ */
+export function prefersCurrentRate(book, entry, draft) {
+  const isMovedPlain = draft.personId !== entry.personId && !isAtOtherRate(book, entry);
+  return entry.status !== 'paid' && (isMovedPlain || isAtOddRate(book, draft));
+}
 
 /**
  * The flags of an entry or a draft, each `{ name, other }`. `unpaidBySync` lists entries whose paid

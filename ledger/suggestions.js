@@ -2,10 +2,11 @@
 import { entriesBetween } from './book';
 import { addDays, DAY_MINUTES } from './days';
 import { usualDay } from './habits';
-import { daySpan, hasStarted, isTimed, minuteOf, spansMeet } from './shifts';
+import { daySpan, hasStarted, isTime, isTimed, minuteOf, spansMeet } from './shifts';
 
 export const DEFAULT_START = '09:00';
 
+const [DAWN, EVENING] = ['05:00', '16:00'];
 const LATE_END = minuteOf('21:00');
 const JUST_ENDED_MINUTES = 360;
 
@@ -53,6 +54,14 @@ export function suggestNow(book, personId, present) {
   const isRepeat =
     justLogged.length > 0 && today.usual && !hasStarted(today.date, today.usual.entry, present);
   return isRepeat ? { date: today.date, logged: [...justLogged, ...today.logged] } : today;
+}
+
+/** Whether typed times can only mean last night. Before dawn, a start alone is enough. */
+export function meansLastNight({ start, end }, { time }) {
+  if (!isTime(start) || start <= time) return false;
+  return isTime(end)
+    ? isLastNights({ startTime: start, endTime: end }, time)
+    : time < DAWN && start >= EVENING;
 }
 
 export const usualStart = (book, personId, date) =>

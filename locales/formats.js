@@ -108,11 +108,11 @@ export function createFormats({ region, currency, thisYear, t }) {
       weekdays: daysFrom(A_SUNDAY, 7).map((value) => dayAs('weekdayName', value)),
     })),
     dayRange,
-    /** A few days by name, or many by their number and range. */
+    /** Days of the last fortnight, which need no month once there are several. */
     days: (all) =>
-      all.length <= 2
-        ? all.map(day).join('; ')
-        : t('time.someDays', { count: all.length, range: dayRange(all[0], all.at(-1)) }),
+      all.length === 1
+        ? day(all[0])
+        : all.map((value) => `${dayAs('weekday', value)} ${Number(value.slice(8))}`).join(', '),
     figure,
     signedMoney: (cents) => (cents > 0 ? `+${money(cents)}` : money(cents)),
     rate,

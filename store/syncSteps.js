@@ -64,8 +64,8 @@ export function createSyncSteps({ ledger, syncStore }) {
       syncStore.pull(anew ? new Set() : held, { run, fromStart }),
     );
     const { after } = await save((stored, now) => {
-      const commit = mergePulled(stored, records, origin);
-      const download = downloadAfter(stored, batch, { hasNews: commit.records.length > 0, now });
+      const commit = mergePulled(stored, records, { ...origin, now });
+      const download = downloadAfter(stored.local, batch, commit.records.length > 0);
       return {
         ...commit,
         queue: resend || fromStart ? [...stored.records.keys(), ...commit.queue] : commit.queue,

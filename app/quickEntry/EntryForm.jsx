@@ -31,8 +31,8 @@ export function EntryForm({ opened, preset }) {
       onClose={form.close}
       summary={
         <>
-          <EntrySum form={form} />
           <EntryRemarks form={form} />
+          <EntrySum form={form} />
         </>
       }
       footer={

@@ -1,6 +1,6 @@
 // Whose time it is, and their rate, behind which is a rate for this entry only.
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
@@ -26,8 +26,8 @@ export function PersonAndRate({ form }) {
 
   return (
     <>
-      <View style={shared.row}>
-        <View style={shared.fill}>
+      <View style={shared.spread}>
+        <View style={styles.who}>
           {isOnlyPerson ? (
             <Text kind="strong">{names[values.personId]}</Text>
           ) : (
@@ -47,7 +47,6 @@ export function PersonAndRate({ form }) {
             label={rate}
             aria-label={t('entry.changeRate', { rate })}
             testID="entry-change-rate"
-            style={shared.upToHalf}
             onPress={() => setShowsRate(true)}
           />
         )}
@@ -67,3 +66,5 @@ export function PersonAndRate({ form }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ who: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });

@@ -67,7 +67,7 @@ export function BlockFace({ entry, isTail, target, shape, onOpen }) {
       ]}
       onPress={() => onOpen(entry)}
     >
-      <View style={styles.words}>
+      <View style={[styles.words, !isNarrow && shape.height < 2 * LINE + 6 && styles.oneLine]}>
         <Text kind="tag" maxFontSizeMultiplier={growth}>
           {isNarrow && !isTail ? `${start}\n${end}` : times}
         </Text>
@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   narrow: { paddingLeft: 5, paddingRight: 3 },
+  oneLine: { maxHeight: LINE, overflow: 'hidden' },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

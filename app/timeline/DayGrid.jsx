@@ -1,6 +1,6 @@
 // The scrolling grid of one day, with its blocks and the span being dragged.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
@@ -42,7 +42,10 @@ export function DayGrid({
   const words = useWords();
   const zone = useLedger((state) => state.present.zone);
   const scroller = useAnimatedRef();
-  const [{ width, height: viewHeight }, setSize] = useState({ width: 0, height: 0 });
+  const [{ width, height: viewHeight }, setSize] = useState({
+    width: useWindowDimensions().width,
+    height: 0,
+  });
   const { gesture, liveSpan, span, scrollY, onScroll } = useSpanGesture({
     scroller,
     viewHeight,

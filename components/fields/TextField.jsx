@@ -64,7 +64,7 @@ export function SearchBox({ label, value, onChangeText, testID }) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        style={styles.searchInput}
+        style={[styles.searchInput, value !== '' && styles.clearable]}
       />
       <View style={styles.lens}>
         <Icon name="search" color={palette.faint} />
@@ -87,7 +87,8 @@ const styles = StyleSheet.create({
   aside: { color: palette.faint, textDecorationLine: 'line-through' },
   lines: { minHeight: 64, maxHeight: 160, textAlignVertical: 'top' },
   search: { justifyContent: 'center' },
-  searchInput: { paddingLeft: 42, paddingRight: 44 },
+  searchInput: { paddingLeft: 42 },
+  clearable: { paddingRight: 44 },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 2 },
 });

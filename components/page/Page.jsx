@@ -1,6 +1,6 @@
 // A full page: clear of the status bar, with a title and, below the top of a tab, a way back.
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '@/constants/palette';
@@ -11,7 +11,7 @@ import { IconButton } from '../Button';
 import { Heading } from '../Text';
 import { useIsUndrawn } from './useIsUndrawn';
 
-// A long name is set in body size, and past a few lines it scrolls, to leave the page its room.
+// The header does not scroll, so a long name is set in body size to leave the page its room.
 const LONG_TITLE = 24;
 
 export function Page({ title, titleColor, hasBack, action, color = palette.page, children }) {
@@ -37,15 +37,15 @@ export function Page({ title, titleColor, hasBack, action, color = palette.page,
               onPress={() => navigation.goBack()}
             />
           )}
-          <ScrollView tabIndex={title.length > LONG_TITLE ? 0 : undefined} style={styles.title}>
-            <Heading
-              testID="page-title"
-              kind={title.length > LONG_TITLE ? 'strong' : 'title'}
-              color={titleColor}
-            >
-              {title}
-            </Heading>
-          </ScrollView>
+          <Heading
+            testID="page-title"
+            kind={title.length > LONG_TITLE ? 'strong' : 'title'}
+            color={titleColor}
+            numberOfLines={3}
+            style={shared.fill}
+          >
+            {title}
+          </Heading>
           {action}
         </View>
       )}
@@ -59,7 +59,6 @@ export const ActionBar = ({ children }) => <View style={styles.bar}>{children}</
 
 const styles = StyleSheet.create({
   header: { ...shared.row, minHeight: 60, paddingVertical: 4, paddingHorizontal: PAGE_PADDING },
-  title: { flex: 1, maxHeight: 100 },
   withBack: { gap: 0, paddingLeft: 4 },
   bar: {
     gap: 4,

@@ -143,6 +143,31 @@ export const logging = [
     },
   },
   {
+    name: 'so is a first shift that is typed after midnight, until a date is picked',
+    now: Date.parse('2026-06-21T00:20:00-04:00'),
+    records: [ana],
+    async run(user) {
+      await user.tap('card-log-time');
+      await user.pick('entry-start', '19:00');
+      await user.tap('entry-now');
+      await user.picked('entry-date', '2026-06-20');
+      await user.reads('entry-working', '5 h 20 min × 25.00 = 133.33');
+      await user.tap('entry-today');
+      await user.sees('entry-warning', 'Has not started yet');
+    },
+  },
+  {
+    name: 'an entry moved to a cheaper person is offered their rate first',
+    local: PRO,
+    records: [ana, ben, entry(ben, TODAY, 60)],
+    async run(user) {
+      await user.tap('latest-entry');
+      await user.choose('Ana');
+      await user.tap('entry-save');
+      await user.sees('confirm', 'Use current rate, $25.00/h');
+    },
+  },
+  {
     name: 'another common shift is one tap, and a start moved past its end takes the end along',
     records: weeks,
     async run(user) {

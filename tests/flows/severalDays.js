@@ -19,7 +19,7 @@ export const severalDays = [
     records: paidUp,
     async run(user, expect) {
       await user.reads('person-standing', 'Last worked Fri, Jun 12');
-      await user.reads('missed-days', 'Not logged: 5 days, Jun 15 – Jun 19');
+      await user.reads('missed-days', 'Not logged: Mon 15, Tue 16, Wed 17, Thu 18, Fri 19');
       await user.tap('card-catch-up');
       await user.counts('day-shift', 5);
       await saveEntry(user);

@@ -32,6 +32,18 @@ test('an entry that changed while its form was open is not overwritten', async (
   await first.sees('latest-entry', /\$125\.00.*park/);
 });
 
+test('a form with its times edited keeps them, and takes the other device’s note', async () => {
+  const { first, second, syncBoth } = await openPair(inMemory(), [ana, shift]);
+  await first.tap('latest-entry');
+  await first.tap('entry-longer');
+  await changeOn(second, byId.editEntry(shift.id, shiftFor(ana.id, 'zoo', { minutes: 180 })));
+  await syncBoth();
+  await first.tap('entry-save');
+  await first.holds('entry-note', 'zoo');
+  await saveEntry(first);
+  await first.sees('latest-entry', /\$81\.25.*zoo/);
+});
+
 test('the Person form does not undo a raise, and Delete counts again', async () => {
   const { first, second, syncBoth } = await openPair(inMemory(), [ana, shift]);
   await first.tap('person-row');

@@ -14,7 +14,11 @@ const currency = (offset, value, chosen) => ({
 });
 const ID = at(0).id;
 
-function merge(records, pulled, { queued = false, isAnothers = false, local = {} } = {}) {
+function merge(
+  records,
+  pulled,
+  { queued = false, isAnothers = false, local = { lastSyncAt: stampAt(START) } } = {},
+) {
   const stored = {
     records: new Map(records.map((record) => [record.id, record])),
     unsent: new Set(queued ? records.map(({ id }) => id) : []),
@@ -109,7 +113,7 @@ test('a thirteenth month is skipped, also by an engine that reads it as January'
 describe('the notice that a paid entry became unpaid', () => {
   const paid = (offset) => at(offset, { status: 'paid' });
   const noticeOf = (...args) => merge(...args).local.unpaidBySync;
-  const FIRST_DOWNLOAD = { local: { historyBefore: stampAt(START + 5) } };
+  const FIRST_DOWNLOAD = { local: {} };
 
   test('names an entry whether the unpaid version was pulled or is queued', () => {
     expect(noticeOf([paid(1)], [at(2)])).toEqual([ID]);
@@ -123,7 +127,7 @@ describe('the notice that a paid entry became unpaid', () => {
   });
 
   test('names an entry that was changed here during a first download, sent or not', () => {
-    expect(noticeOf([at(9)], [paid(1)], { ...FIRST_DOWNLOAD, queued: true })).toEqual([ID]);
+    expect(noticeOf([at(2)], [paid(1)], { ...FIRST_DOWNLOAD, queued: true })).toEqual([ID]);
     expect(noticeOf([at(9)], [paid(1)], FIRST_DOWNLOAD)).toEqual([ID]);
   });
 
@@ -135,7 +139,7 @@ describe('the notice that a paid entry became unpaid', () => {
 describe('the notice that an amount was replaced', () => {
   const corrected = (offset, fields) =>
     at(offset, { minutes: 300, amountCents: 12_500, ...fields });
-  const madeHere = { local: { corrected: [ID] } };
+  const madeHere = { local: { corrected: [ID], lastSyncAt: stampAt(START) } };
 
   test.each([
     [

@@ -179,6 +179,14 @@ describe('over the in-memory store', () => {
     }
   });
 
+  test('a first download raises no notice of what was unmarked long ago', async () => {
+    for (const status of ['paid', 'unpaid']) {
+      await app.ledger.change(changes.markEntries(app.book().entries, status)).then(app.run);
+    }
+    await pass(DAY_MS);
+    expect((await otherApp()).now().local.unpaidBySync).toBeUndefined();
+  });
+
   test('an Undo of Mark paid during its own push raises no notice', async () => {
     await app.run();
     const marking = await app.ledger.change(changes.markEntries(app.book().entries, 'paid'));
