@@ -13,7 +13,9 @@ const CALL_MS = 15_000;
 const timed = (call) =>
   pTimeout(call, { milliseconds: CALL_MS, message: new SyncFailure('failed') });
 
-const versionKey = ({ id, updatedAt }) => `${id} ${updatedAt}`;
+// Two devices can give their changes to one record the same stamp.
+const versionKey = ({ id, updatedAt, status, amountCents, deleted }) =>
+  [id, updatedAt, status, amountCents, deleted].join();
 
 const missingFrom = (set, names) => [...names].filter((name) => !set.has(name));
 

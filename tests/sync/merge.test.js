@@ -25,6 +25,7 @@ function merge(
     local,
   };
   return mergePulled(stored, pulled, {
+    now: START + 5,
     wasSentFromHere: () => false,
     cameByPull: () => isAnothers,
   });

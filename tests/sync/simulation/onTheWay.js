@@ -12,7 +12,7 @@ const recordsIn = (text) => (text ? JSON.parse(text).records : []);
 export function createWatch(device, { breach, count }) {
   /** Whether each version made on this phone was a correction of its amount. */
   const madeHere = new Map();
-  let listed = null;
+  const listings = [];
   let hasSeenAll = false;
 
   function checkNotice(loser, winner, local) {
@@ -30,7 +30,13 @@ export function createWatch(device, { breach, count }) {
 
   return {
     onList: () =>
-      (listed = [...device.container.keys()].filter((name) => name.startsWith('records'))),
+      listings.push([...device.container.keys()].filter((name) => name.startsWith('records'))),
+
+    /** A phone restored from a backup cannot know that what comes back to it was once its own. */
+    onRestore(stored) {
+      const held = new Set([...stored.records.values()].map(keyOf));
+      madeHere.forEach((_, key) => held.has(key) || madeHere.delete(key));
+    },
 
     onRewrite(name, text) {
       const kept = recordsIn(text);
@@ -68,7 +74,7 @@ export function createWatch(device, { breach, count }) {
 
     /** Called whenever the screens would be drawn again. */
     onShow(stored, syncState) {
-      hasSeenAll ||= listed?.every((name) => stored.token.has(name));
+      hasSeenAll ||= listings.some((names) => names.every((name) => stored.token.has(name)));
       if (hasSeenAll || ![...stored.token].some((name) => name.startsWith('records'))) return;
       count('partial first downloads shown');
       if (!doubtOf(stored.local, syncState)) breach('A partial first download was shown as final');

@@ -185,6 +185,7 @@ export async function createPhone(world) {
       [disk, agreed] = [copyDisk(backup.disk), new Set(backup.agreed)];
       device.signIn(device.account);
       await launch();
+      watch.onRestore(stored);
       seen = new Map(stored.records);
       witness.excuse(wiped, [...elsewhere, ...seen.values()]);
     },
