@@ -12,6 +12,8 @@ const recordsIn = (text) => (text ? JSON.parse(text).records : []);
 export function createWatch(device, { breach, count }) {
   /** Whether each version made on this phone was a correction of its amount. */
   const madeHere = new Map();
+  /** Versions that a change made here replaced: the user saw them, so they did not lose. */
+  const seenHere = new Set();
   const listings = [];
   let hasSeenAll = false;
 
@@ -49,6 +51,7 @@ export function createWatch(device, { breach, count }) {
     onUserCommit({ records }, stored) {
       for (const record of records) {
         const before = stored.records.get(record.id);
+        if (before) seenHere.add(keyOf(before));
         madeHere.set(keyOf(record), Boolean(before) && before.amountCents !== record.amountCents);
       }
     },
@@ -67,7 +70,7 @@ export function createWatch(device, { breach, count }) {
       )) {
         const held = stored.records.get(version.id);
         const stands = isOwn(held) && isOwed(held) && !records.some(({ id }) => id === held.id);
-        if (stands && isPaid(version) && !madeHere.has(keyOf(version)))
+        if (stands && isPaid(version) && !seenHere.has(keyOf(version)))
           checkNotice(version, held, after);
       }
     },
