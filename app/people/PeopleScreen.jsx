@@ -44,8 +44,8 @@ export function PeopleScreen({ navigation }) {
       <Page color={palette.welcome}>
         <ScrollView contentContainerStyle={shared.grow}>
           <Welcome title={t('people.empty')} message={t('people.pitch')}>
-            <Button icon="add" label={t('people.add')} testID="add-person" onPress={add} />
             <SyncBanners />
+            <Button icon="add" label={t('people.add')} testID="add-person" onPress={add} />
           </Welcome>
         </ScrollView>
       </Page>
