@@ -29,21 +29,24 @@ export function openBook(records) {
   const people = [];
   const logged = [];
   records.forEach((record) => {
-    if (isLive(record, 'entry')) logged.push(record);
-    else if (isLive(record, 'person')) people.push(record);
+    const kind = !record.deleted && kindOf(record);
+    if (kind === 'entry') logged.push(record);
+    else if (kind === 'person') people.push(record);
   });
   people.sort(oldestFirst);
-  logged.sort(newestFirst);
+  // Stored oldest first, entries are nearly in order once reversed, which is quick to sort.
+  logged.reverse().sort(newestFirst);
   const groups = byPerson(logged);
   const perPerson = (make) =>
     Object.fromEntries(people.map(({ id }) => [id, make(groups.get(id) ?? [])]));
   const totals = perPerson(totalsOf);
+  const isEveryoneHere = [...groups.keys()].every((id) => id in totals);
   return {
     records,
     people,
     totals,
     entriesOf: perPerson((entries) => entries),
-    entries: logged.filter((entry) => entry.personId in totals),
+    entries: isEveryoneHere ? logged : logged.filter((entry) => entry.personId in totals),
     // An entry whose person is not here yet is in neither list: sync may still bring them.
     strays: [...groups].flatMap(([id, entries]) => (records.get(id)?.deleted ? entries : [])),
     currency: records.get('currency')?.value,
