@@ -7,6 +7,7 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 module.exports = defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
