@@ -1,5 +1,5 @@
 // Where a person's logging stands, and which of their usual days have no entry.
-import { entriesBefore, entriesBetween } from './book';
+import { entriesBefore, entriesBetween, entriesOn } from './book';
 import { addDays, daysFrom } from './days';
 
 const DAYS_BACK = 14;
@@ -26,5 +26,5 @@ export function missedDays(book, personId, today) {
 /** The entries of the last day worked up to `today`, in order. */
 export function lastDayWorked(book, personId, today) {
   const [last] = entriesBefore(book, addDays(today, 1), personId, 1);
-  return last ? entriesBetween(book, last.date, last.date, personId).reverse() : [];
+  return last ? entriesOn(book, last.date, personId) : [];
 }

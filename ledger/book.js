@@ -110,8 +110,12 @@ export function entriesBetween(book, from, to, personId) {
   );
 }
 
+/** A person's entries of one day, in the order worked. */
+export const entriesOn = (book, day, personId) =>
+  entriesBetween(book, day, day, personId).reverse();
+
 /** A person's newest `limit` entries before `day`. */
-export function entriesBefore(book, day, personId, limit = Infinity) {
+export function entriesBefore(book, day, personId, limit) {
   const entries = entriesFor(book, personId);
   const first = firstIndex(entries, (entry) => entry.date < day);
   return entries.slice(first, first + limit);

@@ -17,9 +17,10 @@ export function correctedAfter({ records, local }, saving) {
     records.has(record.id) &&
     records.get(record.id).amountCents !== record.amountCents;
   const ids = saving.filter(isCorrection).map(({ id }) => id);
+  if (ids.length === 0) return undefined;
   // Once paid, an entry is watched for that reason, so the list stays as short as what is owed.
   const earlier = (local.corrected ?? []).filter((id) => hasStatus(records.get(id), 'unpaid'));
-  return ids.length > 0 ? [...new Set([...earlier, ...ids])] : undefined;
+  return [...new Set([...earlier, ...ids])];
 }
 
 /**
@@ -63,8 +64,9 @@ const withLatest = (listed = [], added) => [
 ];
 
 /**
- * The patch of `local` for a pull at `origin.now`. `origin.wasSentFromHere(version)` tells this device's own pushes
- * when they come back, and `origin.cameByPull(record)` a held record known to be another device's.
+ * The patch of `local` for a pull at `origin.now`. `origin.wasSentFromHere(version)` tells this
+ * device's own pushes when they come back, and `origin.cameByPull(record)` a held record known to
+ * be another device's.
  */
 export function noticesAfterPull(stored, pulled, finalOf, origin) {
   const { local } = stored;

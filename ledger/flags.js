@@ -62,7 +62,7 @@ export function entriesToReprice(book, entries) {
 
 /**
  * Whether an edit of `entry` into `draft` should offer the current rate ahead of the entry's own.
- * An entry that had its person's plain rate is moved to another's: the old one was never chosen.
+ * That includes one moved to someone else at its former person's rate, which nobody chose for it.
  */
 export function prefersCurrentRate(book, entry, draft) {
   const isMovedPlain = draft.personId !== entry.personId && !isAtOtherRate(book, entry);

@@ -1,5 +1,5 @@
 // What Quick entry offers: the usual shifts that a day still lacks, and the day to open on.
-import { entriesBetween } from './book';
+import { entriesOn } from './book';
 import { addDays, DAY_MINUTES } from './days';
 import { usualDay } from './habits';
 import { daySpan, hasStarted, isTime, isTimed, minuteOf, spansMeet } from './shifts';
@@ -10,11 +10,9 @@ const [DAWN, EVENING] = ['05:00', '16:00'];
 const LATE_END = minuteOf('21:00');
 const JUST_ENDED_MINUTES = 360;
 
-const loggedOn = (book, personId, date) => entriesBetween(book, date, date, personId).reverse();
-
 /** The parts of `usualDay` that are not logged yet. A day with as many entries as usual has none. */
 export function shiftsToLog(book, personId, date) {
-  const logged = loggedOn(book, personId, date);
+  const logged = entriesOn(book, date, personId);
   const usual = usualDay(book, personId, date);
   if (logged.length >= usual.length) return [];
   return usual.filter(({ entry }, place) =>
@@ -35,14 +33,14 @@ export function suggestOn(book, personId, date) {
   return {
     date,
     usual: shiftsToLog(book, personId, date)[0],
-    logged: loggedOn(book, personId, date),
+    logged: entriesOn(book, date, personId),
   };
 }
 
 /** The same, while the user has picked no date. */
 export function suggestNow(book, personId, present) {
   const yesterday = addDays(present.today, -1);
-  const logged = loggedOn(book, personId, yesterday);
+  const logged = entriesOn(book, yesterday, personId);
   const usual = shiftsToLog(book, personId, yesterday).find(({ entry }) =>
     isLastNights(entry, present.time),
   );
