@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { defineConfig } = require('@playwright/test');
 
 const { findChromium, PHONE } = require('./tests/browser/chromium');
@@ -7,7 +9,8 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 module.exports = defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
-  workers: '100%',
+  // A percentage would count every core of the host, also in a container that may use only two.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
