@@ -70,6 +70,7 @@ export function PersonCard({ person, isOnly, color }) {
             </Text>
             <Text kind="small">
               {t(doubt ? 'people.owedForSoFar' : 'people.owedFor', {
+                count: unpaid.count,
                 length: balance.length(unpaid.minutes),
               })}
             </Text>

@@ -34,6 +34,16 @@ export const paying = [
     },
   },
   {
+    name: 'a settled card says that nothing is owed, until time is logged',
+    records: [ana, entry(ana, '2026-06-16', '13:00-16:00', PAID)],
+    async run(user) {
+      await user.sees('person-row', 'Nothing is owed');
+      await user.tap('card-log-time');
+      await saveEntry(user);
+      await user.sees('person-row', 'owed for 3 h');
+    },
+  },
+  {
     name: 'settling only last week is five taps',
     records: [ana, ...fortnight],
     async run(user, expect) {
